@@ -47,11 +47,11 @@ export const artColors = {
   aqua: '#8FE8E4',
   rust: '#F07B2D',
   darkBark: '#7A4A26',
+  trunk: '#D39A5E',
   wood: '#E8B878',
   berry: '#8C2B3A',
   blush: '#FF8F8F',
   paleMeadow: '#A9EBB0',
-  deepLeaf: '#2A9D52',
   lightLeaf: '#8BE06A',
 } as const;
 

@@ -1,4 +1,5 @@
 /** Builds assets/generated/: pictures, fonts, sounds and app icons. Run it with `npx tsx scripts/build-assets.ts`. */
+import { buildAppIcons } from '@/scripts/assets/app-icons';
 import { buildFonts } from '@/scripts/assets/fonts';
 import { buildIconFont } from '@/scripts/assets/icon-font';
 import { iconNames, pictureNames } from '@/scripts/assets/inputs';
@@ -13,7 +14,13 @@ async function main(): Promise<void> {
   const stamp = stampOf([pictures, icons]);
   if (isCurrent(stamp)) return;
 
-  const jobs = await Promise.all([buildPictures(pictures), buildFonts(), buildIconFont(icons), buildSounds()]);
+  const jobs = await Promise.all([
+    buildPictures(pictures),
+    buildFonts(),
+    buildIconFont(icons),
+    buildSounds(),
+    buildAppIcons(),
+  ]);
   const files = jobs.flat();
   replaceOutput(files, stamp);
   console.log(`Built ${files.length} files in assets/generated.`);

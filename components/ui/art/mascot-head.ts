@@ -48,7 +48,7 @@ function smilingEye(x: number): Shape[] {
   return [line(`M${x - 8} 3C${x - 6}-8 ${x + 6}-8 ${x + 8} 3`, 4.4)];
 }
 
-const teeth = outlined('M-5 18L0 16L5 18V24Q5 26 3 26H-3Q-5 26-5 24Z', colors.white, 2);
+const teeth = outlined('M0 16L5.5 19V23Q5.5 26 3 26H-3Q-5.5 26-5.5 23V19ZV26', colors.white, 1.6);
 
 const smile: Shape[] = [teeth, line('M-15 16C-11 22-2 21 0 14C2 21 11 22 15 16', detail)];
 
@@ -74,11 +74,7 @@ export const faces = {
     mouth: [teeth, line('M-11 18Q-3 20 0 14Q4 20 12 16', detail)],
   },
   laughing: { eyes: [...smilingEye(-22), ...smilingEye(22)], brows: raisedBrows, mouth: laugh(38) },
-  winking: {
-    eyes: [...openEye(-22), ...smilingEye(22)],
-    brows: 'M-29-23Q-23-24-18-28M29-21Q23-21 18-24',
-    mouth: smile,
-  },
+  gentle: { eyes: bothEyes, brows: 'M-30-22Q-25-27-18-27M30-22Q25-27 18-27', mouth: smile },
 } satisfies Record<string, Face>;
 
 export function mascotHead({ eyes, brows, mouth }: Face): Shape[] {

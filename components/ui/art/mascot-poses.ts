@@ -6,7 +6,7 @@ import { artColors, colors } from '@/constants/theme';
 export type Mood = 'waving' | 'happy' | 'thinking' | 'cheering' | 'oops';
 
 const tailOutline =
-  'M100 188C132 194 160 182 169 158L175 159C178 150 178 142 175 134L180 132C177 124 173 118 168 113C186 114 197 98 196 78C195 52 178 34 154 35C126 36 112 62 114 90C116 114 118 134 96 148Z';
+  'M100 188C132 194 160 182 169 158L175 159C178 150 178 142 175 134L180 132C177 124 173 118 168 113C186 114 197 98 196 78C195 52 178 34 154 35C126 36 110 60 106 90L96 148Z';
 
 const tail: Shape[] = [
   flat(tailOutline, artColors.rust),
@@ -16,7 +16,7 @@ const tail: Shape[] = [
 
 const body: Shape[] = [
   outlined(
-    'M56 120C48 134 42 150 43 166C44 184 60 191 80 191C100 191 116 184 117 166C118 150 112 134 104 120Z',
+    'M57 118C47 131 39 148 39 165C39 184 58 191 80 191C102 191 121 184 121 165C121 148 113 131 103 118Z',
     artColors.orange,
   ),
   flat(oval(80, 161, 22, 25), artColors.cream),
@@ -38,19 +38,18 @@ function onTheRight(shapes: Shape[]): Shape[] {
 }
 
 const raisedArm: Shape[] = [
-  arm('M52 152C36 148 22 138 15 127C7 121 9 108 19 107C28 106 33 112 33 119C40 128 48 131 57 134'),
-  flat(oval(21, 118, 4.5), artColors.cream),
+  arm('M48 153C34 150 20 141 14 130C7 119 14 110 22 111C28 111 31 116 33 121C38 128 45 130 53 133'),
+  flat(oval(22, 123, 4.5, 5), artColors.cream),
 ];
 const restingArm: Shape[] = [arm('M56 136C62 141 69 142 72 147C76 154 69 161 61 159C55 158 50 155 47 151')];
 const armToChin: Shape[] = [
-  arm('M52 139Q57 138 60 132C58 122 68 116 75 122C81 127 78 134 75 139C70 151 60 159 49 155'),
+  arm('M52 139Q58 137 61 130C63 120 72 118 77 123C82 128 79 135 75 141C69 152 59 159 48 155'),
 ];
-const thumbsUp: Shape[] = [
-  arm(
-    'M49 159Q38 158 29 152C18 157 10 151 11 142C11 137 14 134 18 133C15 120 29 118 28 133Q33 135 35 139Q44 142 53 140',
-  ),
-  line('M12 141H19M12 147H19', 2.4),
+const offeredPaw: Shape[] = [
+  arm('M46 157C34 161 19 159 12 152C6 145 12 138 20 140C30 143 41 141 51 137'),
+  outlined('M18 131C3 121 5 109 12 109Q17 109 18 114Q20 109 25 109C32 110 32 122 18 131Z', artColors.blush, 2.6),
 ];
+const holdingArm = placed('translate(-2 5)', restingArm);
 
 const acorn: Shape[] = [
   outlined('M67 148C66 162 73 170 80 173C87 170 94 162 93 148Z', artColors.wood, 3),
@@ -71,17 +70,13 @@ export const mascotPoses: Record<Mood, Shape[]> = {
   waving: twig(mascotHead(faces.friendly), 5, [
     ...raisedArm,
     ...onTheRight(restingArm),
-    line('M5 104Q8 98 14 96M4 131Q6 137 11 140', 2.6),
+    line('M5 110Q8 103 15 101M4 135Q7 142 13 146', 2.6),
   ]),
-  happy: twig(mascotHead(faces.content), -3, [
-    ...acorn,
-    ...placed('translate(-2 5)', restingArm),
-    ...onTheRight(placed('translate(-2 5)', restingArm)),
-  ]),
+  happy: twig(mascotHead(faces.content), -3, [...acorn, ...holdingArm, ...onTheRight(holdingArm)]),
   thinking: twig(mascotHead(faces.curious), 8, [
     ...armToChin,
-    ...onTheRight(placed('translate(0 6)', restingArm)),
-    outlined(oval(26, 58, 3.5) + oval(17, 44, 5.5) + oval(20, 21, 11), colors.white, 2.6),
+    ...onTheRight(holdingArm),
+    outlined(oval(28, 60, 3.5) + oval(19, 46, 5.5) + oval(21, 23, 11), colors.white, 2.6),
   ]),
   cheering: twig(mascotHead(faces.laughing), 0, [
     ...raisedArm,
@@ -91,5 +86,5 @@ export const mascotPoses: Record<Mood, Shape[]> = {
     ...sparkle(184, 28, 0.8),
     ...sparkle(18, 166, 0.9),
   ]),
-  oops: twig(mascotHead(faces.winking), -6, [...thumbsUp, ...onTheRight(restingArm)]),
+  oops: twig(mascotHead(faces.gentle), 9, [...offeredPaw, ...onTheRight(restingArm)]),
 };

@@ -24,11 +24,6 @@ export function line(d: string, strokeWidth: number = inkWidth, stroke: string =
   return { d, fill: 'none', stroke, strokeWidth };
 }
 
-/** A thick outlined line with round ends, such as an arm or a stem. */
-export function tube(d: string, width: number, fill: string, ink: number = inkWidth): Shape[] {
-  return [line(d, width + 2 * ink), line(d, width, fill)];
-}
-
 export function placed(transform: string, shapes: Shape[]): Shape[] {
   return shapes.map((shape) => ({ ...shape, transform: `${transform} ${shape.transform ?? ''}`.trim() }));
 }
@@ -36,4 +31,22 @@ export function placed(transform: string, shapes: Shape[]): Shape[] {
 /** The shapes and their reflection in the line x = 0. */
 export function paired(shapes: Shape[]): Shape[] {
   return [...shapes, ...placed('scale(-1 1)', shapes)];
+}
+
+/** Shapes of one fill under a single outline: all the ink goes down first, then all the color. */
+export function merged(shapes: Shape[], ink: number = inkWidth): Shape[] {
+  return [...shapes.map(({ d, strokeWidth = 0 }) => line(d, strokeWidth + 2 * ink)), ...shapes];
+}
+
+/** An oval with a scalloped edge, such as a treetop or a flower. */
+export function puff(x: number, y: number, rx: number, ry: number, lobes: number): string {
+  const corners = Array.from({ length: lobes + 1 }, (_, index) => {
+    const angle = (2 * Math.PI * index) / lobes;
+    return { x: x - rx * Math.sin(angle), y: y + ry * Math.cos(angle) };
+  });
+  const arcs = corners.slice(1).map((to, index) => {
+    const radius = (0.58 * Math.hypot(to.x - corners[index].x, to.y - corners[index].y)).toFixed(1);
+    return `A${radius} ${radius} 0 0 1 ${to.x.toFixed(1)} ${to.y.toFixed(1)}`;
+  });
+  return `M${x} ${y + ry}${arcs.join('')}Z`;
 }
