@@ -1,0 +1,56 @@
+/** The one set of rules, for Save and for the generator alike. */
+import { LIMITS } from '@/grammar/levels';
+import type { Finding } from '@/grammar/rules/findings';
+import { unkindActions, unkindDescriptions } from '@/grammar/rules/kindness';
+import { judgeNounPhrase, judgePrepositionalPhrase } from '@/grammar/rules/noun-phrase';
+import { isWellFormed, unknownWords } from '@/grammar/rules/shape';
+import { judgeVerbPhrase } from '@/grammar/rules/verb-phrase';
+import { isEmpty, type TreeNode, type TreeSentence } from '@/grammar/tree';
+import { wordSentence } from '@/grammar/wording';
+
+/** Save is on exactly when there are no problems. */
+export type Verdict = { problems: Finding[]; tips: Finding[] };
+
+export const TOO_LONG = `A sentence can hold ${LIMITS.words} words. This one is full!`;
+
+export function isTooLong(sentence: TreeSentence): boolean {
+  return wordSentence(sentence).tokens.length > LIMITS.words;
+}
+
+export function judge(sentence: TreeSentence): Verdict {
+  const findings = findingsOf(sentence);
+  return {
+    problems: findings.filter(({ kind }) => kind !== 'tip'),
+    tips: findings.filter(({ kind }) => kind === 'tip'),
+  };
+}
+
+function findingsOf(sentence: TreeSentence): Finding[] {
+  const { tree } = sentence;
+  const whole = (message: string): Finding[] => [{ kind: 'clash', nodeId: tree.id, message }];
+  if (!isWellFormed(tree)) return whole('The parts of this tree do not fit together.');
+  const unknown = unknownWords(tree);
+  if (unknown.length > 0) return unknown;
+  if (isTooLong(sentence)) return whole(TOO_LONG);
+
+  function within(parent: TreeNode): Finding[] {
+    return parent.children.flatMap((node) => {
+      const isOptional = parent.type === 'NP' || parent.type === 'VP';
+      return isOptional && isEmpty(node) ? [] : [...judgePhrase(node, parent, sentence), ...within(node)];
+    });
+  }
+  return within(tree);
+}
+
+function judgePhrase(node: TreeNode, parent: TreeNode, sentence: TreeSentence): Finding[] {
+  switch (node.type) {
+    case 'NP':
+      return [...judgeNounPhrase(node, parent), ...unkindDescriptions(node)];
+    case 'VP':
+      return [...judgeVerbPhrase(node, sentence), ...unkindActions(parent.children[0], node)];
+    case 'PP':
+      return judgePrepositionalPhrase(node);
+    default:
+      return [];
+  }
+}

@@ -1,0 +1,92 @@
+import type { Verb } from '@/grammar/entries';
+import { findWordIn, wordsAt } from '@/grammar/lexicon';
+import { TOP_LEVEL } from '@/grammar/levels';
+import { needsObject, nounOf, prepositionOf, verbOf } from '@/grammar/phrases';
+import { clash, gap, tip, type Finding } from '@/grammar/rules/findings';
+import { isA, selects } from '@/grammar/selection';
+import { childOf, filledChildren, isEmpty, type TreeNode, type TreeSentence } from '@/grammar/tree';
+
+export function judgeVerbPhrase(verbPhrase: TreeNode, sentence: TreeSentence): Finding[] {
+  const [slot] = verbPhrase.children;
+  const verb = verbOf(verbPhrase);
+  if (!verb) return [gap(slot, 'Pick a verb. What do they do?')];
+  return [
+    ...judgeObject(verbPhrase, verb),
+    ...judgePhrases(verbPhrase, verb),
+    ...judgeTense(verbPhrase, verb, sentence),
+    ...judgeSense(slot, verb, sentence),
+  ];
+}
+
+function judgeObject(verbPhrase: TreeNode, { lemma, transitive }: Verb): Finding[] {
+  const object = childOf(verbPhrase, 'NP');
+  if (object && !isEmpty(object)) return transitive ? [] : [clash(object, `“${lemma}” does not take an object.`)];
+  if (!needsObject(verbPhrase)) return [];
+  const message = `“${lemma}” needs an object. Who or what?`;
+  if (object) return [gap(childOf(object, 'N') ?? object, message)];
+  return [gap(verbPhrase, message, { type: 'add', nodeId: verbPhrase.id, part: 'object' })];
+}
+
+function judgePhrases(verbPhrase: TreeNode, verb: Verb): Finding[] {
+  const phrases = filledChildren(verbPhrase, 'PP');
+  const misfits = phrases.flatMap((node) => {
+    const preposition = prepositionOf(node);
+    if (!preposition) return [];
+    const fits =
+      (preposition.onlyAfterVerbs?.includes(verb.lemma) ?? true) && !verb.neverWith?.includes(preposition.lemma);
+    return fits ? [] : [clash(node.children[0], `“${preposition.lemma}” does not go with “${verb.lemma}”.`)];
+  });
+
+  const needed = verb.needsPhrase;
+  if (!needed) return misfits;
+  const prepositions = phrases.map(prepositionOf);
+  const isMet =
+    needed === 'place'
+      ? prepositions.some((word) => word?.place) || findWordIn('adverb', childOf(verbPhrase, 'Adv')?.lexId)?.place
+      : prepositions.some((word) => word && needed.includes(word.lemma));
+  if (isMet) return misfits;
+
+  const message = `“${verb.lemma}” needs a phrase ${needed === 'place' ? 'that tells where' : `with “${needed[0]}”`}.`;
+  const slots = verbPhrase.children.flatMap((child) => childOf(child, 'P') ?? []);
+  const open = slots.find(isEmpty);
+  if (open) return [...misfits, gap(open, message)];
+  if (slots.length > 0) return [...misfits, clash(slots[0], message)];
+  return [gap(verbPhrase, message, { type: 'add', nodeId: verbPhrase.id, part: 'verbPhrasePP' })];
+}
+
+function judgeTense(verbPhrase: TreeNode, verb: Verb, { tense, progressive }: TreeSentence): Finding[] {
+  const findings: Finding[] = [];
+  if (progressive && verb.neverProgressive) {
+    const message = `“${verb.lemma}” has no progressive form.`;
+    findings.push(clash(verbPhrase.children[0], message, { type: 'tense', tense, progressive: false }));
+  }
+  const slot = childOf(verbPhrase, 'Adv');
+  const adverb = findWordIn('adverb', slot?.lexId);
+  if (slot && adverb?.tenses && !adverb.tenses.includes(tense)) {
+    const message = `“${adverb.lemma}” does not fit the ${tense} tense.`;
+    findings.push(clash(slot, message, { type: 'tense', tense: adverb.tenses.at(-1)!, progressive }));
+  }
+  return findings;
+}
+
+/** A verb's uses are far narrower than good English, so only a thing doing what the living do is called silly. */
+function judgeSense(slot: TreeNode, verb: Verb, { tree }: TreeSentence): Finding[] {
+  const subject = nounOf(tree.children[0]);
+  if (!subject || isA(subject, 'LIVING') || verb.uses.some((use) => selects(use.subjects, subject))) return [];
+  return isOnlyForTheLiving(verb) ? [tip(slot, 'That is silly! You can still save it.')] : [];
+}
+
+const verdictsOnVerbs = new Map<Verb, boolean>();
+
+function isOnlyForTheLiving(verb: Verb): boolean {
+  let verdict = verdictsOnVerbs.get(verb);
+  if (verdict === undefined) {
+    const suitsAThing = (): boolean =>
+      wordsAt('noun', TOP_LEVEL).some(
+        (noun) => !isA(noun, 'LIVING') && verb.uses.some((use) => selects(use.subjects, noun)),
+      );
+    verdict = verb.uses.length > 0 && !suitsAThing();
+    verdictsOnVerbs.set(verb, verdict);
+  }
+  return verdict;
+}
