@@ -61,7 +61,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const target = { child: 56, adult: 44 } as const;
 export const duration = { quick: 140, medium: 240, slow: 420 } as const;
 export const fontSize = { small: 14, body: 17, heading: 20, word: 24, title: 28, hero: 44 } as const;
-export const fontFamily = { word: 'Andika', note: 'Kalam' } as const;
+export const fontFamily = { word: 'TwigWords', note: 'Kalam' } as const;
 
 /** Widths in dp: the column that content keeps to, and where two columns begin. */
 export const measure = { dialog: 440, column: 720, twoColumns: 820 } as const;

@@ -43,6 +43,8 @@ export type Noun = Common & {
   countOrMass?: boolean;
   /** Prepositions after which the singular needs no article: to bed, by bus, at night. */
   bareAfter?: string[];
+  /** Alone, it is a name and takes a capital: Mom runs. */
+  usedAsName?: boolean;
   /** There is only one (the sun), so the generator gives it neither "a" nor a plural. */
   unique?: boolean;
   /** Mostly met in the plural (peas, boots), so the generator keeps it plural. */

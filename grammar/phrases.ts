@@ -2,7 +2,7 @@
 import type { GrammaticalNumber, Noun, Preposition, Pronoun, Verb } from '@/grammar/entries';
 import { findWordIn, wordFor } from '@/grammar/lexicon';
 import { isA } from '@/grammar/selection';
-import { childOf, filledChildren, type TreeNode } from '@/grammar/tree';
+import { childOf, filledChildren, isEmpty, type TreeNode } from '@/grammar/tree';
 
 export function headOf(nounPhrase: TreeNode | undefined): TreeNode | undefined {
   return nounPhrase?.children.find((child) => child.type === 'N' || child.type === 'Pron');
@@ -35,10 +35,15 @@ export function numberOf(nounPhrase: TreeNode | undefined): GrammaticalNumber | 
   return hasBothNumbers(noun) ? (headOf(nounPhrase)?.number ?? noun.number) : noun.number;
 }
 
+export function isUsedAsName(nounPhrase: TreeNode): boolean {
+  const isAlone = (): boolean => nounPhrase.children.every((child) => child.type === 'N' || isEmpty(child));
+  return nounOf(nounPhrase)?.usedAsName === true && numberOf(nounPhrase) === 'sg' && isAlone();
+}
+
 /** `parent` matters because a few nouns go bare after a preposition: to bed, by bus. */
 export function needsArticle(nounPhrase: TreeNode, parent: TreeNode): boolean {
   const noun = nounOf(nounPhrase);
-  if (noun?.kind === 'proper') return false;
+  if (noun?.kind === 'proper' || isUsedAsName(nounPhrase)) return false;
   const adjectives = filledChildren(nounPhrase, 'Adj');
   if (adjectives.some((slot) => findWordIn('adjective', slot.lexId)?.needsThe)) return true;
   if (noun?.kind !== 'count' || noun.countOrMass || numberOf(nounPhrase) === 'pl') return false;

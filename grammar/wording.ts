@@ -1,7 +1,16 @@
 /** The one function that turns a tree into English. */
 import type { Category, GrammaticalNumber, Pronoun, Verb } from '@/grammar/entries';
 import { findWord } from '@/grammar/lexicon';
-import { headOf, needsArticle, needsObject, numberOf, prepositionOf, pronounOf, verbOf } from '@/grammar/phrases';
+import {
+  headOf,
+  isUsedAsName,
+  needsArticle,
+  needsObject,
+  numberOf,
+  prepositionOf,
+  pronounOf,
+  verbOf,
+} from '@/grammar/phrases';
 import { categoryOf, childOf, filledChildren, isEmpty, type TreeNode, type TreeSentence } from '@/grammar/tree';
 
 /** Why a word has the form that it has. */
@@ -85,6 +94,8 @@ function wordNounPhrase(tokens: Token[], nounPhrase: TreeNode, parent: TreeNode,
     let token: Token;
     if (word?.category === 'noun' && word.kind !== 'plural' && numberOf(nounPhrase) === 'pl') {
       token = tokenFor(child, 'plural', word.forms.plural);
+    } else if (word && isUsedAsName(nounPhrase)) {
+      token = tokenFor(child, 'asListed', capitalized(word.lemma));
     } else if (word?.category === 'pronoun' && pronounCase !== 'asListed') {
       token = tokenFor(child, pronounCase, pronounCase === 'reflexive' ? word.forms.reflexive : word.forms.object);
     } else {
