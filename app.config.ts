@@ -8,6 +8,19 @@ const PAPER = '#F0F6FF';
 
 const APP_ID = 'org.grammarlearningkids.app';
 
+/** Expo's template and the libraries ask for these. Nothing leaves the device, so the app needs none of them. */
+const BLOCKED_PERMISSIONS = [
+  'INTERNET',
+  'ACCESS_NETWORK_STATE',
+  'RECORD_AUDIO',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+];
+
+/** For a host that serves the web app below its root: `BASE_PATH=/grammar npm run build:web`. */
+const baseUrl = process.env.BASE_PATH?.replace(/^\/*/, '/').replace(/\/+$/, '');
+
 const config: ExpoConfig = {
   name: 'Grammar Learning Kids',
   slug: 'grammar-learning-kids',
@@ -20,6 +33,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
+    allowBackup: false,
+    blockedPermissions: BLOCKED_PERMISSIONS.map((name) => `android.permission.${name}`),
     adaptiveIcon: { foregroundImage: './assets/generated/adaptive-icon.png', backgroundColor: SKY },
   },
   web: {
@@ -33,9 +48,12 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-splash-screen', { image: './assets/generated/splash.png', imageWidth: 200, backgroundColor: PAPER }],
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    './plugins/with-debug-network',
+    './plugins/with-no-android-transfer',
+    './plugins/with-no-icloud-backup',
   ],
-  experiments: { reactCompiler: true },
+  experiments: { reactCompiler: true, baseUrl },
 };
 
 export default config;
