@@ -3,16 +3,31 @@
  * and for an install from a git URL. npm also runs it after `npm install` in a checkout, which needs no build.
  */
 const { execSync } = require('node:child_process');
-const { realpathSync } = require('node:fs');
+const { existsSync, mkdirSync, realpathSync, unlinkSync } = require('node:fs');
 const path = require('node:path');
 
+const { name } = require('../package.json');
+
 const root = path.resolve(__dirname, '..');
-const calledFrom = realpathSync(process.env.INIT_CWD ?? root);
+const isCalledInside = (realpathSync(process.env.INIT_CWD ?? root) + path.sep).startsWith(root + path.sep);
 const isGlobal = process.env.npm_config_global === 'true';
 const isPacking = ['pack', 'publish'].includes(process.env.npm_command ?? '');
-const isSettingUpCheckout = (calledFrom + path.sep).startsWith(root + path.sep) && !isGlobal && !isPacking;
+const isNpmsOwnClone = path.basename(root).startsWith('git-clone');
 
-if (!isSettingUpCheckout) {
+/**
+ * For `npm install --global <git URL>`, npm sets up a temporary clone with --global still on. That links the clone
+ * where the package is about to be unpacked, and the command is gone once the clone is. An empty folder belongs there.
+ * The link also wipes out the dependencies that npm had put there, which is why package.json bundles them.
+ */
+function undoLinkToClone() {
+  const destination = path.join(execSync('npm root --global', { encoding: 'utf8' }).trim(), name);
+  if (!existsSync(destination) || realpathSync(destination) !== root) return;
+  unlinkSync(destination);
+  mkdirSync(destination);
+}
+
+if (!isCalledInside || isPacking || (isGlobal && !isNpmsOwnClone)) {
+  if (isGlobal && isNpmsOwnClone) undoLinkToClone();
   // stdout is left to npm, which prints the package's name there.
   execSync('npm run build:web', {
     cwd: root,
