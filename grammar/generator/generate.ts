@@ -1,20 +1,79 @@
 import type { Level } from '@/grammar/entries';
+import { buildClause } from '@/grammar/generator/clause';
+import { pickFocus, planSentence, type Plan } from '@/grammar/generator/plan';
+import { isFitForChallenge } from '@/grammar/generator/screening';
+import { choicesAmong, hasRoomFor, pickChoice, someChoices, type VerbChoice } from '@/grammar/generator/verb-choice';
 import type { Structure } from '@/grammar/levels';
-import { wordFor, wordsAt } from '@/grammar/lexicon';
-import { pick, type Random } from '@/grammar/random';
-import { selects } from '@/grammar/selection';
-import { phrase, presentTense, slotWith, type TreeSentence } from '@/grammar/tree';
+import { findWordIn, wordsAt } from '@/grammar/lexicon';
+import { nounOf } from '@/grammar/phrases';
+import { chance, type Random } from '@/grammar/random';
+import { isA } from '@/grammar/selection';
+import { nodesOf, withIds, type TreeNode, type TreeSentence } from '@/grammar/tree';
 
 /** `structure` must show in the sentence; the `noun` or `verb`, named by id, is used when it can be. */
 export type Wish = { structure?: Structure; noun?: string; verb?: string };
 
+const TRIES_PER_WISH = 40;
+/** Only a lexicon that has lost its words gets this far. */
+const MOST_TRIES = 5000;
+/** Most verbs suit people, so only this share of the sentences about them is kept. */
+const PEOPLE_KEPT: Record<Level, number> = { 1: 0.4, 2: 0.6, 3: 0.6, 4: 0.7 };
+
 export function generateSentence(level: Level, random: Random, wish: Wish = {}): TreeSentence {
-  const verb = pick(random, wordsAt('verb', 1));
-  const nouns = wordsAt('noun', 1).filter(
-    (noun) => noun.kind === 'count' && verb.uses.some((use) => !use.objects && selects(use.subjects, noun)),
+  const sentence = withWishedWords(level, random, wish) ?? withAnyWords(level, random, wish.structure);
+  if (!sentence) throw new Error(`The lexicon has no sentence for Level ${level}`);
+  return sentence;
+}
+
+function withAnyWords(level: Level, random: Random, structure?: Structure): TreeSentence | undefined {
+  // The focus outlasts the tries, or the structures that are easy to build would crowd out the rest.
+  const focus = pickFocus(level, random, structure);
+  for (let tries = 0; tries < MOST_TRIES; tries++) {
+    const plan = planSentence(level, random, focus);
+    const sentence = tryOnce(level, random, plan, someChoices(level, random));
+    if (sentence && (!isAboutPeople(sentence.tree) || chance(random, PEOPLE_KEPT[level]))) return sentence;
+  }
+  return undefined;
+}
+
+/** With both words if they go together, else with the verb, else with the noun. */
+function withWishedWords(level: Level, random: Random, wish: Wish): TreeSentence | undefined {
+  const verb = findWordIn('verb', wish.verb);
+  const noun = findWordIn('noun', wish.noun);
+  const verbChoices = verb ? choicesAmong([verb], level) : [];
+  const withRoom = (choices: VerbChoice[]): VerbChoice[] => choices.filter((each) => noun && hasRoomFor(each, noun));
+
+  const tryWith = (choices: VerbChoice[], wishedNoun?: string): TreeSentence | undefined => {
+    for (let tries = 0; tries < TRIES_PER_WISH && choices.length > 0; tries++) {
+      const plan = planSentence(level, random, pickFocus(level, random, wish.structure));
+      const sentence = tryOnce(level, random, plan, choices, wishedNoun);
+      if (sentence && (!wishedNoun || nodesOf(sentence.tree).some(({ lexId }) => lexId === wishedNoun)))
+        return sentence;
+    }
+    return undefined;
+  };
+  return (
+    tryWith(withRoom(verbChoices), noun?.id) ??
+    tryWith(verbChoices) ??
+    (noun && tryWith(withRoom(choicesAmong(wordsAt('verb', level), level)), noun.id))
   );
-  if (nouns.length === 0) return generateSentence(level, random, wish);
-  const article = wordFor('article', pick(random, ['a', 'the']));
-  const subject = phrase('NP', [slotWith(article), slotWith(pick(random, nouns))]);
-  return presentTense(phrase('S', [subject, phrase('VP', [slotWith(verb)])]));
+}
+
+function tryOnce(
+  level: Level,
+  random: Random,
+  plan: Plan,
+  choices: VerbChoice[],
+  wishedNoun?: string,
+): TreeSentence | undefined {
+  const choice = pickChoice(choices, level, random, plan);
+  const tree = choice && buildClause({ level, random, plan, ...choice, wishedNoun, used: new Set() });
+  if (!tree) return undefined;
+  const sentence = { tree: withIds(tree), tense: plan.tense, progressive: plan.wants.has('progressive') };
+  return isFitForChallenge(sentence, level, plan.focus) ? sentence : undefined;
+}
+
+function isAboutPeople(tree: TreeNode): boolean {
+  const subject = nounOf(tree.children[0]);
+  return !subject || isA(subject, 'HUMAN');
 }

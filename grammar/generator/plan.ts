@@ -10,7 +10,7 @@ const SHARES: [Structure, number][] = [
   ['pronoun', 0.2],
   ['adjective', 0.45],
   ['object', 0.5],
-  ['nounPhrasePP', 0.06],
+  ['nounPhrasePP', 0.2],
   ['verbPhrasePP', 0.35],
   ['adverb', 0.25],
   ['progressive', 0.15],
@@ -21,13 +21,20 @@ const TENSE_DRAW: Tense[] = ['present', 'past', 'past', 'past', 'future'];
 const PROGRESSIVE_TENSE_DRAW: Tense[] = ['present', 'present', 'past', 'past', 'future'];
 
 /** A pronoun is not scored, so Level 1's three scored words leave it no room. */
-export function canShow(level: Level, structure: Structure): boolean {
+function canShow(level: Level, structure: Structure): boolean {
   return allows(level, structure) && (structure !== 'pronoun' || level > 1);
 }
 
-export function planSentence(level: Level, random: Random, wished?: Structure): Plan {
-  const added = LEVEL_TABLE[level].adds.filter((structure) => canShow(level, structure));
-  const focus = wished && canShow(level, wished) ? wished : pick(random, added);
+/** The wished structure if the level can show it, or else one that the level adds. */
+export function pickFocus(level: Level, random: Random, wished?: Structure): Structure {
+  if (wished && canShow(level, wished)) return wished;
+  return pick(
+    random,
+    LEVEL_TABLE[level].adds.filter((structure) => canShow(level, structure)),
+  );
+}
+
+export function planSentence(level: Level, random: Random, focus: Structure): Plan {
   const extras = SHARES.filter(([structure, share]) => canShow(level, structure) && chance(random, share));
   const wants = new Set([focus, ...extras.map(([structure]) => structure)]);
 

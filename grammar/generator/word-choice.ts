@@ -1,6 +1,6 @@
 import type { Adverb, Entry, EntryOf, Level, Noun, Selection } from '@/grammar/entries';
 import type { Draft } from '@/grammar/generator/draft';
-import { findWordIn, wordsAt } from '@/grammar/lexicon';
+import { wordsAt } from '@/grammar/lexicon';
 import { pickWeighted } from '@/grammar/random';
 import { isA, selects } from '@/grammar/selection';
 
@@ -8,10 +8,8 @@ import { isA, selects } from '@/grammar/selection';
 const WEIGHT_BY_LEVELS_BELOW = [4, 1.5, 1, 1];
 /** A word that a selection names outright is its most typical member. */
 const NAMED_WEIGHT = 4;
-/** People suit nearly every verb, and would otherwise crowd out the animals and things. */
-const PEOPLE_WEIGHT = 0.4;
-/** A child or a plain person suits an everyday deed better than a pharmacist or a duke does. */
-const CHILD_WEIGHT = 1.2;
+/** Grown-ups far outnumber children in the lexicon, and would otherwise fill the sentences. */
+const GROWN_UP_WEIGHT = 0.35;
 
 const pools = new Map<Selection, Partial<Record<Level, (Noun | Adverb)[]>>>();
 
@@ -27,34 +25,27 @@ export function levelWeight(word: Entry, level: Level): number {
   return WEIGHT_BY_LEVELS_BELOW[level - word.minLevel];
 }
 
-export function pickWord<W extends Entry>({ random, level }: Draft, words: W[]): W | undefined {
-  return pickWeighted(random, words, (word) => levelWeight(word, level));
+/** How well a word stands for a selection that holds it. */
+export function typicality(word: Noun | Adverb, selection: Selection): number {
+  return selection.includes(word.lemma) ? NAMED_WEIGHT : 1;
 }
 
-export function wishedNounIn({ wishedNoun, used, level }: Draft, selection: Selection): Noun | undefined {
-  const noun = findWordIn('noun', wishedNoun);
-  return noun && noun.minLevel <= level && !used.has(noun.id) && selects(selection, noun) ? noun : undefined;
-}
-
-export function pickNoun(
-  draft: Draft,
-  selection: Selection,
-  suits: (noun: Noun) => boolean = () => true,
-): Noun | undefined {
-  const { random, level, used } = draft;
-  const wished = wishedNounIn(draft, selection);
-  const nouns = wished ? [wished] : wordsIn('noun', selection, level);
-  const noun: Noun | undefined = pickWeighted(
-    random,
-    nouns.filter((candidate) => !used.has(candidate.id) && suits(candidate)),
-    (candidate) => levelWeight(candidate, level) * typicality(candidate, selection),
+/** A noun of the selection that the sentence does not hold yet: the wished one if it fits. */
+export function pickNoun(draft: Draft, selection: Selection, suits: (noun: Noun) => boolean): Noun | undefined {
+  const { random, level, used, wishedNoun } = draft;
+  const nouns = wordsIn('noun', selection, level).filter(
+    (noun) => !used.has(noun.id) && isUsable(noun, selection) && suits(noun),
   );
+  const weightOf = (noun: Noun): number =>
+    levelWeight(noun, level) *
+    typicality(noun, selection) *
+    (isA(noun, 'HUMAN') && !isA(noun, 'CHILD') ? GROWN_UP_WEIGHT : 1);
+  const noun: Noun | undefined = nouns.find(({ id }) => id === wishedNoun) ?? pickWeighted(random, nouns, weightOf);
   if (noun) used.add(noun.id);
   return noun;
 }
 
-function typicality(noun: Noun, selection: Selection): number {
-  if (selection.includes(noun.lemma)) return NAMED_WEIGHT;
-  if (isA(noun, 'CHILD')) return CHILD_WEIGHT;
-  return isA(noun, 'HUMAN') ? PEOPLE_WEIGHT : 1;
+function isUsable(noun: Noun, selection: Selection): boolean {
+  // The generator gives every mass noun "the", which a bare one cannot take.
+  return !isA(noun, 'BARE') && (!isA(noun, 'PARTICULAR') || selection.includes(noun.lemma));
 }

@@ -1,0 +1,67 @@
+/** The article and number that sound natural for a noun where it stands. */
+import type { GrammaticalNumber, Noun } from '@/grammar/entries';
+import type { Draft, Role } from '@/grammar/generator/draft';
+import { isIn } from '@/grammar/generator/sense';
+import { wordFor } from '@/grammar/lexicon';
+import { hasBothNumbers } from '@/grammar/phrases';
+import { pick } from '@/grammar/random';
+import { isA, selects } from '@/grammar/selection';
+
+export type NounForm = { article?: 'a' | 'the'; number: GrammaticalNumber };
+
+const A: NounForm = { article: 'a', number: 'sg' };
+const THE: NounForm = { article: 'the', number: 'sg' };
+const THE_MANY: NounForm = { article: 'the', number: 'pl' };
+const MANY: NounForm = { number: 'pl' };
+
+const COME_IN_NUMBERS = ['LIVING', 'HANDHELD', 'PLANT', 'VEHICLE', 'FRUIT', 'SEVERAL', '-GROUP'];
+/** Several doers each have their own. */
+const ONE_EACH = ['CLOTHES', 'ACCESSORY', 'FRUIT', 'SEVERAL', 'bike', 'bicycle', 'scooter', 'nap', 'bath'];
+/** After a preposition, anything else is part of the scene and so already known: "in the kitchen". */
+const NEW_TO_THE_SCENE = [
+  'LIVING',
+  'HANDHELD',
+  'TREE',
+  'FLOWER',
+  'VEHICLE',
+  'DWELLING',
+  'log',
+  'bush',
+  'puddle',
+  'branch',
+];
+
+function subjectForms(noun: Noun, { level }: Draft): NounForm[] {
+  if (!selects(COME_IN_NUMBERS, noun)) return level === 1 ? [THE, A] : [THE];
+  if (level === 1) return [THE, A, THE_MANY];
+  return selects(['LIVING', 'VEHICLE'], noun) ? [THE, THE, THE, A, THE_MANY, THE_MANY] : [THE, THE, THE_MANY];
+}
+
+function objectForms(noun: Noun, { verb }: Draft, doers: GrammaticalNumber): NounForm[] {
+  if (isIn('attitude', verb)) return selects(['SEVERAL', 'FRUIT', 'ANIMAL'], noun) ? [THE, MANY] : [THE];
+  const isNew = isIn('bringsNew', verb);
+  if (doers === 'pl' && selects(ONE_EACH, noun)) return isNew ? [MANY] : [THE_MANY, MANY];
+  if (isA(noun, 'UNKNOWN')) return [A];
+  const one = isNew ? [A, A] : isIn('takesKnown', verb) || isA(noun, 'HUMAN') ? [THE, THE] : [THE, A];
+  return isA(noun, 'SEVERAL') ? [...one, isNew ? MANY : THE_MANY] : one;
+}
+
+function formsAfter(noun: Noun, { after, on }: Exclude<Role, string>, { verb }: Draft): NounForm[] {
+  if (wordFor('preposition', after).needsPlural) return [THE_MANY];
+  const isTopic = after === 'about' || verb.lemma === 'believe';
+  if (isTopic && selects(['LIVING', 'planet', 'volcano'], noun)) return on === 'noun' ? [A, MANY] : [MANY];
+  if (isA(noun, 'UNKNOWN') || (on === 'verb' && isIn('bringsNew', verb) && !verb.transitive)) return [A];
+  if (!selects(NEW_TO_THE_SCENE, noun)) return [THE];
+  if (on === 'noun') return after === 'of' ? [A] : [THE];
+  return after === 'with' && !isA(noun, 'LIVING') ? [A] : [THE, THE, A];
+}
+
+/** `doers` is the subject's number. */
+export function pickForm(draft: Draft, noun: Noun, role: Role, doers: GrammaticalNumber): NounForm {
+  if (noun.kind === 'proper') return { number: 'sg' };
+  if (noun.kind === 'plural' || noun.usuallyPlural) return THE_MANY;
+  if (noun.kind === 'mass' || noun.unique || !hasBothNumbers(noun)) return THE;
+  if (isA(noun, 'KNOWN')) return THE;
+  if (role === 'subject') return pick(draft.random, subjectForms(noun, draft));
+  return pick(draft.random, role === 'object' ? objectForms(noun, draft, doers) : formsAfter(noun, role, draft));
+}

@@ -1,0 +1,38 @@
+/** Which phrases may hang on a noun, so that no sentence has a second natural tree. */
+import type { Noun, Preposition, Selection } from '@/grammar/entries';
+import type { Draft, Role } from '@/grammar/generator/draft';
+import { isIn } from '@/grammar/generator/sense';
+import { wordsAt } from '@/grammar/lexicon';
+import { isA, selects } from '@/grammar/selection';
+
+export type Link = { preposition: Preposition; objects: Selection };
+
+/** "A picture of a horse" holds together wherever it stands. */
+const BINDING = ['of', 'about'];
+
+/** "From" names a home, and so leaves its noun free to be anywhere. */
+export function tellsWhere({ place, lemma }: Preposition): boolean {
+  return place === true && lemma !== 'from';
+}
+
+function mayHang(preposition: Preposition, noun: Noun, role: Role, { verb, use }: Draft): boolean {
+  // The cat on the bed can yawn, but it cannot climb a tree.
+  if (role === 'subject') return !tellsWhere(preposition) || !isA(noun, 'LIVING') || isIn('onTheSpot', verb);
+  if (use.phrases?.[preposition.lemma]) return false;
+  // "Saw the cat on the bed" has two trees. Liking happens nowhere, so "likes the cat on the bed" has one.
+  return BINDING.includes(preposition.lemma) || (role === 'object' && isIn('attitude', verb));
+}
+
+export function linksFor(draft: Draft, noun: Noun, role: Role): Link[] {
+  if (noun.kind === 'proper' || (typeof role === 'object' && role.on === 'noun')) return [];
+  return wordsAt('preposition', draft.level)
+    .filter((preposition) => mayHang(preposition, noun, role, draft))
+    .flatMap((preposition) =>
+      preposition.pairs.filter(({ nouns }) => selects(nouns, noun)).map(({ objects }) => ({ preposition, objects })),
+    );
+}
+
+/** Whether a verb's phrase could be read as the object's: "fed the duck in the pond". */
+export function couldHangOn(object: Noun, preposition: Preposition, noun: Noun): boolean {
+  return preposition.pairs.some(({ nouns, objects }) => selects(nouns, object) && selects(objects, noun));
+}

@@ -1,0 +1,64 @@
+import type { GrammaticalNumber, Noun } from '@/grammar/entries';
+import { pickAdverb } from '@/grammar/generator/adverbs';
+import { couldHangOn, tellsWhere } from '@/grammar/generator/attachment';
+import type { Draft } from '@/grammar/generator/draft';
+import { buildNounPhrase, buildPhrase } from '@/grammar/generator/noun-phrase';
+import { wordFor } from '@/grammar/lexicon';
+import { nounOf, numberOf, prepositionOf } from '@/grammar/phrases';
+import { pick } from '@/grammar/random';
+import { childOf, phrase, slotWith, type TreeNode } from '@/grammar/tree';
+
+type Host = 'subject' | 'object' | 'phrase';
+
+/** One try at a tree for a verb's use; undefined where the words ran out. */
+export function buildClause(draft: Draft): TreeNode | undefined {
+  const { random, plan, verb, use } = draft;
+  const host = plan.wants.has('nounPhrasePP') && pick(random, hostsIn(draft));
+
+  const subject = buildNounPhrase(draft, { selection: use.subjects, role: 'subject', withPhrase: host === 'subject' });
+  if (!subject) return undefined;
+  const doers = numberOf(subject);
+  const onSubject = prepositionOf(childOf(subject, 'PP'));
+  const isSubjectPlaced = onSubject !== undefined && tellsWhere(onSubject);
+
+  const object =
+    use.objects &&
+    buildNounPhrase(draft, { selection: use.objects, role: 'object', doers, withPhrase: host === 'object' });
+  if (use.objects && !object) return undefined;
+
+  // A second place would fight the subject's, and a phrase after the object's own could hang on either.
+  const hasRoom = !isSubjectPlaced && host !== 'object';
+  const wantsPhrase = use.alwaysPhrase || plan.wants.has('verbPhrasePP') || host === 'phrase';
+  const onVerb = hasRoom && wantsPhrase ? buildVerbsPhrase(draft, nounOf(object), doers, host === 'phrase') : undefined;
+
+  const needsAdverb = use.alwaysPhrase && !use.phrases;
+  const surroundings = { hasObject: Boolean(object), hasPhrase: Boolean(onVerb), isSubjectPlaced };
+  const adverb = needsAdverb || plan.wants.has('adverb') ? pickAdverb(draft, surroundings) : undefined;
+  if (use.alwaysPhrase && !(needsAdverb ? adverb : onVerb)) return undefined;
+
+  const predicate = [slotWith(verb), object, onVerb, adverb && slotWith(adverb)].filter((node) => node !== undefined);
+  return phrase('S', [subject, phrase('VP', predicate)]);
+}
+
+function hostsIn({ use }: Draft): Host[] {
+  if (use.objects) return ['subject', 'object', 'object', 'object'];
+  return use.phrases ? ['subject', 'subject', 'phrase'] : ['subject'];
+}
+
+function buildVerbsPhrase(
+  draft: Draft,
+  object: Noun | undefined,
+  doers: GrammaticalNumber | undefined,
+  withPhrase: boolean,
+): TreeNode | undefined {
+  const { random, level, use } = draft;
+  const options = Object.entries(use.phrases ?? {})
+    .map(([lemma, selection]) => ({ preposition: wordFor('preposition', lemma), selection }))
+    .filter(({ preposition }) => preposition.minLevel <= level);
+  if (options.length === 0) return undefined;
+
+  const { preposition, selection } = pick(random, options);
+  // A phrase that the verb needs is plainly the verb's: "put the cup on the table".
+  const suits = (noun: Noun): boolean => !object || use.alwaysPhrase || !couldHangOn(object, preposition, noun);
+  return buildPhrase(draft, preposition, { selection, on: 'verb', doers, withPhrase, suits });
+}

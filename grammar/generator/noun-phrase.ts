@@ -1,0 +1,82 @@
+import type { GrammaticalNumber, Noun, Preposition, Selection } from '@/grammar/entries';
+import { pickAdjectives } from '@/grammar/generator/adjectives';
+import { pickForm } from '@/grammar/generator/articles';
+import { linksFor, type Link } from '@/grammar/generator/attachment';
+import type { Draft, Role } from '@/grammar/generator/draft';
+import { pickPronoun } from '@/grammar/generator/pronouns';
+import { levelWeight, pickNoun } from '@/grammar/generator/word-choice';
+import { wordFor } from '@/grammar/lexicon';
+import { chance, pickWeighted } from '@/grammar/random';
+import { isA } from '@/grammar/selection';
+import { phrase, slotWith, type TreeNode } from '@/grammar/tree';
+
+export type NounPhraseOrder = {
+  selection: Selection;
+  role: Role;
+  /** The subject's number, once it is known. */
+  doers?: GrammaticalNumber;
+  /** Hang a prepositional phrase on the noun. */
+  withPhrase?: boolean;
+  suits?: (noun: Noun) => boolean;
+};
+
+/** Of the noun phrases in a sentence that is to have such a word, the share that gets one. */
+const PRONOUN_SHARE = { subject: 0.85, other: 0.5 };
+const ADJECTIVE_SHARE = { main: 0.6, afterPreposition: 0.3 };
+
+/** Undefined where the lexicon has no words for it. */
+export function buildNounPhrase(draft: Draft, order: NounPhraseOrder): TreeNode | undefined {
+  const { random, plan } = draft;
+  const { selection, role, doers = 'sg', withPhrase = false, suits } = order;
+
+  const pronounShare = PRONOUN_SHARE[role === 'subject' ? role : 'other'];
+  const mayBePronoun = plan.wants.has('pronoun') && !withPhrase && (typeof role === 'string' || role.on === 'verb');
+  const pronoun = mayBePronoun && chance(random, pronounShare) && pickPronoun(draft, selection);
+  if (pronoun) return phrase('NP', [slotWith(pronoun)]);
+
+  const noun = pickNoun(
+    draft,
+    selection,
+    (candidate) =>
+      (suits?.(candidate) ?? true) &&
+      (!isA(candidate, 'ROLE') || selection.includes(candidate.lemma) || isPlainDeed(draft, role)) &&
+      (!withPhrase || linksFor(draft, candidate, role).length > 0),
+  );
+  if (!noun) return undefined;
+  if (noun.kind === 'proper') return phrase('NP', [slotWith(noun)]);
+
+  const form = pickForm(draft, noun, role, doers);
+  const adjectiveShare = ADJECTIVE_SHARE[typeof role === 'string' ? 'main' : 'afterPreposition'];
+  const adjectives = plan.wants.has('adjective') && chance(random, adjectiveShare) ? pickAdjectives(draft, noun) : [];
+  const link = withPhrase && pickWeighted(random, linksFor(draft, noun, role), (each) => linkWeight(each, draft));
+  const hanging = link && buildPhrase(draft, link.preposition, { selection: link.objects, on: 'noun' });
+  if (withPhrase && !hanging) return undefined;
+
+  // A phrase that picks its noun out makes it a known one: "the cat on the bed".
+  const isPickedOut = link && (role === 'subject' || link.preposition.place);
+  const article = isPickedOut || adjectives.some(({ needsThe }) => needsThe) ? 'the' : form.article;
+  return phrase('NP', [
+    ...(article ? [slotWith(wordFor('article', article))] : []),
+    ...adjectives.map((adjective) => slotWith(adjective)),
+    slotWith(noun, form.number),
+    ...(hanging ? [hanging] : []),
+  ]);
+}
+
+export function buildPhrase(
+  draft: Draft,
+  preposition: Preposition,
+  { on, ...order }: Omit<NounPhraseOrder, 'role'> & { on: 'noun' | 'verb' },
+): TreeNode | undefined {
+  const nounPhrase = buildNounPhrase(draft, { ...order, role: { after: preposition.lemma, on } });
+  return nounPhrase && phrase('PP', [slotWith(preposition), nounPhrase]);
+}
+
+/** A knight or a skier may smile, but does not go shopping for socks. */
+function isPlainDeed({ use, plan }: Draft, role: Role): boolean {
+  return role === 'subject' && !use.objects && !use.alwaysPhrase && !plan.wants.has('verbPhrasePP');
+}
+
+function linkWeight({ preposition }: Link, { level }: Draft): number {
+  return levelWeight(preposition, level);
+}

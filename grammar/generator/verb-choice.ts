@@ -1,0 +1,56 @@
+import type { Level, Noun, Verb, VerbUse } from '@/grammar/entries';
+import type { Plan } from '@/grammar/generator/plan';
+import { isIn } from '@/grammar/generator/sense';
+import { levelWeight } from '@/grammar/generator/word-choice';
+import { allows, type Structure } from '@/grammar/levels';
+import { wordsAt } from '@/grammar/lexicon';
+import { pick, pickWeighted, type Random } from '@/grammar/random';
+import { selects } from '@/grammar/selection';
+
+export type VerbChoice = { verb: Verb; use: VerbUse };
+
+/** Weighing a handful of verbs is far less work than weighing them all, and draws much the same. */
+const HANDFUL = 8;
+/** How much likelier a use is when it has an object just as the plan does. */
+const MATCH_WEIGHT = 4;
+
+function takesTense(verb: Verb, { tense, wants }: Plan): boolean {
+  if (tense === 'future' && isIn('unplanned', verb)) return false;
+  if (!wants.has('progressive')) return true;
+  return !verb.neverProgressive && !verb.rarelyProgressive && !isIn('instant', verb);
+}
+
+function isOffered(use: VerbUse, level: Level): boolean {
+  if (use.objects && !allows(level, 'object')) return false;
+  return !use.alwaysPhrase || allows(level, use.phrases ? 'verbPhrasePP' : 'adverb');
+}
+
+function canShow(use: VerbUse, focus: Structure): boolean {
+  if (focus === 'object') return use.objects !== undefined;
+  if (focus === 'verbPhrasePP') return use.phrases !== undefined;
+  return focus !== 'adverb' || use.adverbs !== undefined;
+}
+
+/** The uses of these verbs that a level offers. */
+export function choicesAmong(verbs: Verb[], level: Level): VerbChoice[] {
+  return verbs
+    .filter((verb) => verb.minLevel <= level)
+    .flatMap((verb) => verb.uses.filter((use) => isOffered(use, level)).map((use) => ({ verb, use })));
+}
+
+export function someChoices(level: Level, random: Random): VerbChoice[] {
+  const verbs = Array.from({ length: HANDFUL }, () => pick(random, wordsAt('verb', level)));
+  return choicesAmong(verbs, level);
+}
+
+export function hasRoomFor({ use }: VerbChoice, noun: Noun): boolean {
+  return [use.subjects, use.objects ?? [], ...Object.values(use.phrases ?? {})].some((nouns) => selects(nouns, noun));
+}
+
+export function pickChoice(choices: VerbChoice[], level: Level, random: Random, plan: Plan): VerbChoice | undefined {
+  const fitting = choices.filter(({ verb, use }) => takesTense(verb, plan) && canShow(use, plan.focus));
+  return pickWeighted(random, fitting, ({ verb, use }) => {
+    const matches = Boolean(use.objects) === plan.wants.has('object');
+    return levelWeight(verb, level) * (matches ? MATCH_WEIGHT : 1);
+  });
+}
