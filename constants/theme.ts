@@ -60,8 +60,8 @@ export const radius = { chip: 6, button: 12, round: 999 } as const;
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const target = { child: 56, adult: 44 } as const;
 export const duration = { quick: 140, medium: 240, slow: 420 } as const;
-export const fontSize = { small: 14, body: 17, heading: 20, word: 24, title: 28, hero: 44 } as const;
-export const fontFamily = { word: 'TwigWords', note: 'Kalam' } as const;
+export const fontSize = { small: 14, body: 17, note: 18, heading: 20, word: 24, title: 28, hero: 44 } as const;
+export const fontFamily = { word: 'TwigWords', note: 'Kalam', icons: 'ionicons' } as const;
 
 /** Widths in dp: the column that content keeps to, and where two columns begin. */
-export const measure = { dialog: 440, column: 720, twoColumns: 820 } as const;
+export const measure = { dialog: 440, column: 720, wideColumn: 1000, twoColumns: 820 } as const;

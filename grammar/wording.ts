@@ -34,7 +34,7 @@ export type Token = {
   nodeId: string;
   lemma: string;
   reason: FormReason;
-  /** The word that decided the form: the one after "an", or a verb's subject. */
+  /** The word that decided the form: the one after "a" or "an", or a verb's subject. */
   cause?: Token;
 };
 
@@ -102,8 +102,9 @@ function wordNounPhrase(tokens: Token[], nounPhrase: TreeNode, parent: TreeNode,
       token = tokenFor(child);
     }
 
-    if (article?.lemma === 'a' && word && 'vowelSound' in word && word.vowelSound) {
-      Object.assign(article, { text: 'an', reason: 'beforeVowel', cause: token });
+    if (article?.lemma === 'a' && word && 'vowelSound' in word) {
+      article.cause = token;
+      if (word.vowelSound) Object.assign(article, { text: 'an', reason: 'beforeVowel' });
     }
     article = child.type === 'Det' ? token : undefined;
     tokens.push(token);

@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 
 import { LEVELS } from '@/grammar/levels';
+import { isWellFormed } from '@/grammar/rules/shape';
 import { TAGS } from '@/grammar/tagging';
 import { PHRASE_TYPES, SLOT_CATEGORIES, SLOT_TYPES, type TreeNode } from '@/grammar/tree';
 
@@ -22,6 +23,12 @@ export const TreeSentenceSchema = v.object({
   tree: TreeNodeSchema,
   tense: TenseSchema,
   progressive: v.optional(v.boolean(), false),
+});
+
+/** Screens rely on a tree's shape, so a stored one must have it. */
+export const StoredSentenceSchema = v.object({
+  ...TreeSentenceSchema.entries,
+  tree: v.pipe(TreeNodeSchema, v.check(isWellFormed)),
 });
 
 export const TaggedWordSchema = v.object({

@@ -5,7 +5,7 @@ import { unkindActions, unkindDescriptions } from '@/grammar/rules/kindness';
 import { judgeNounPhrase, judgePrepositionalPhrase } from '@/grammar/rules/noun-phrase';
 import { isWellFormed, unknownWords } from '@/grammar/rules/shape';
 import { judgeVerbPhrase } from '@/grammar/rules/verb-phrase';
-import { isEmpty, type TreeNode, type TreeSentence } from '@/grammar/tree';
+import { isEmpty, lineageOf, nodesOf, type TreeNode, type TreeSentence } from '@/grammar/tree';
 import { wordSentence } from '@/grammar/wording';
 
 /** Save is on exactly when there are no problems. */
@@ -23,6 +23,12 @@ export function judge(sentence: TreeSentence): Verdict {
     problems: findings.filter(({ kind }) => kind !== 'tip'),
     tips: findings.filter(({ kind }) => kind === 'tip'),
   };
+}
+
+/** The ids of the nodes that clash, and of all below them. */
+export function clashingNodes({ tree }: TreeSentence, { problems }: Verdict): Set<string> {
+  const clashes = problems.filter(({ kind }) => kind === 'clash');
+  return new Set(clashes.flatMap(({ nodeId }) => nodesOf(lineageOf(tree, nodeId)[0])).map(({ id }) => id));
 }
 
 function findingsOf(sentence: TreeSentence): Finding[] {

@@ -1,3 +1,4 @@
+import { PARTS_OF_SPEECH } from '@/constants/strings';
 import type { AdjectiveOrder, Noun } from '@/grammar/entries';
 import { findWord, findWordIn, wordId } from '@/grammar/lexicon';
 import { hasBothNumbers, headOf, needsArticle, nounOf, numberOf, prepositionOf, pronounOf } from '@/grammar/phrases';
@@ -18,7 +19,7 @@ export const ADJECTIVE_ORDER: AdjectiveOrder[] = [
 
 export function judgeNounPhrase(nounPhrase: TreeNode, parent: TreeNode): Finding[] {
   const head = headOf(nounPhrase)!;
-  if (head.lexId === null) return [gap(head, 'Pick a noun. Who or what is it?')];
+  if (head.lexId === null) return [gap(head, PARTS_OF_SPEECH.noun.prompt)];
   const noun = nounOf(nounPhrase);
   if (!noun) return [];
   if (noun.kind === 'proper') return judgeName(nounPhrase, noun);
@@ -65,7 +66,7 @@ function judgeAdjectives(nounPhrase: TreeNode): Finding[] {
 export function judgePrepositionalPhrase(prepositionalPhrase: TreeNode): Finding[] {
   const [slot, nounPhrase] = prepositionalPhrase.children;
   const preposition = prepositionOf(prepositionalPhrase);
-  if (!preposition) return [gap(slot, 'Pick a preposition to start this phrase.')];
+  if (!preposition) return [gap(slot, PARTS_OF_SPEECH.preposition.prompt)];
   if (!preposition.needsPlural || numberOf(nounPhrase) !== 'sg') return [];
 
   const noun = nounOf(nounPhrase);

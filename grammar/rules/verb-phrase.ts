@@ -1,3 +1,4 @@
+import { PARTS_OF_SPEECH } from '@/constants/strings';
 import type { Verb } from '@/grammar/entries';
 import { findWordIn, wordsAt } from '@/grammar/lexicon';
 import { TOP_LEVEL } from '@/grammar/levels';
@@ -9,7 +10,7 @@ import { childOf, filledChildren, isEmpty, type TreeNode, type TreeSentence } fr
 export function judgeVerbPhrase(verbPhrase: TreeNode, sentence: TreeSentence): Finding[] {
   const [slot] = verbPhrase.children;
   const verb = verbOf(verbPhrase);
-  if (!verb) return [gap(slot, 'Pick a verb. What do they do?')];
+  if (!verb) return [gap(slot, PARTS_OF_SPEECH.verb.prompt)];
   return [
     ...judgeObject(verbPhrase, verb),
     ...judgePhrases(verbPhrase, verb),

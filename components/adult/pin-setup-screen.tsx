@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { NewPinForm } from '@/components/adult/new-pin-form';
+import { AppText } from '@/components/ui/app-text';
+import { Mascot } from '@/components/ui/mascot';
+import { Outdoors } from '@/components/ui/outdoors';
+import { surfaces } from '@/components/ui/surfaces';
+import { APP_NAME } from '@/constants/strings';
+import { measure, outline, space } from '@/constants/theme';
+import { useAppDispatch } from '@/hooks/use-store';
+import { setUpPin } from '@/store/pin-actions';
+
+export function PinSetupScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  return (
+    <Outdoors>
+      <View style={styles.welcome}>
+        <View style={surfaces.row}>
+          <Mascot mood="waving" size={120} />
+          <AppText role="heading" variant="title">
+            {APP_NAME}
+          </AppText>
+        </View>
+        <View style={[surfaces.card, styles.card]}>
+          <NewPinForm onChosen={(pin) => dispatch(setUpPin(pin))} />
+          <AppText variant="small" isSoft isCentered>
+            For a teacher or parent. The PIN opens the area where you add students and see their progress.
+          </AppText>
+        </View>
+      </View>
+    </Outdoors>
+  );
+}
+
+const styles = StyleSheet.create({
+  welcome: { alignSelf: 'center', marginVertical: 'auto', maxWidth: measure.dialog, width: '100%' },
+  card: { borderWidth: outline.thick, paddingHorizontal: space.xs },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TreePanel } from '@/components/tree/tree-panel';
+import { AppText } from '@/components/ui/app-text';
+import { CategoryShape } from '@/components/ui/category-shape';
+import { Hearable } from '@/components/ui/hearable';
+import { surfaces } from '@/components/ui/surfaces';
+import { space } from '@/constants/theme';
+import type { Category } from '@/grammar/entries';
+import { pronounVersion } from '@/grammar/pronoun-version';
+import { wordSentence } from '@/grammar/wording';
+import { useViewport } from '@/hooks/use-viewport';
+import { indexesToExplain } from '@/learning/challenge-coach';
+import { explainWord } from '@/learning/explanations';
+import type { Round } from '@/types/challenge';
+
+function Reason({ category, text }: { category: Category; text: string }): ReactElement {
+  return (
+    <Hearable text={text} style={styles.reason}>
+      <View style={surfaces.row}>
+        <CategoryShape category={category} size={26} />
+        <AppText>{text}</AppText>
+      </View>
+    </Hearable>
+  );
+}
+
+/** The checked sentence's tree, and why its words are what they are. */
+export function Reveal({ round }: { round: Round }): ReactElement {
+  const { item } = round;
+  const isFirstLevel = item.level === 1;
+  const isBeside = useViewport().isWide && isFirstLevel;
+  const withPronoun = isFirstLevel ? pronounVersion(item) : undefined;
+  return (
+    <View style={[styles.reveal, isBeside && surfaces.row]}>
+      <View style={isBeside && surfaces.fill}>
+        <TreePanel sentence={item} hasPictures={isFirstLevel} grows />
+      </View>
+      <View style={isBeside && surfaces.fill}>
+        {withPronoun && <Reason category="pronoun" text={`With a pronoun: ${wordSentence(withPronoun).text}`} />}
+        {indexesToExplain(round).map((index) => (
+          <Reason key={index} category={item.tokens[index].category} text={explainWord(item.tokens, index)} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  reveal: { gap: space.xs },
+  reason: { paddingHorizontal: space.xs },
+});

@@ -1,0 +1,107 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Reveal } from '@/components/challenge/reveal';
+import { WordChip } from '@/components/challenge/word-chip';
+import { Button } from '@/components/ui/button';
+import { CategoryKey } from '@/components/ui/category-key';
+import { DrillFrame } from '@/components/ui/drill-frame';
+import { HearButton } from '@/components/ui/hear-button';
+import { MascotSays } from '@/components/ui/mascot-says';
+import { resultOf } from '@/components/ui/result-mark';
+import { Scene } from '@/components/ui/scene';
+import { surfaces } from '@/components/ui/surfaces';
+import { space } from '@/constants/theme';
+import { TAGS, type Tag } from '@/grammar/tagging';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useResultSound, useSay } from '@/hooks/use-sound';
+import { useAppDispatch } from '@/hooks/use-store';
+import { useViewport } from '@/hooks/use-viewport';
+import { challengeLine, checkedTag, nextToTag } from '@/learning/challenge-coach';
+import { treePictures } from '@/learning/pictures';
+import { canCheck, openIndexes, ROUND_LENGTH, sentenceNumber, withTag } from '@/learning/round';
+import { textOf } from '@/learning/scoring';
+import { check, nextSentence, skipCorrection, tagWord } from '@/store/challenge-actions';
+import type { Round } from '@/types/challenge';
+
+export function TaggingView({ round }: { round: Round }): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const say = useSay();
+  const cheer = useResultSound();
+  const { isShort } = useViewport();
+  const { item, phase, tags } = round;
+  const isRevealed = phase === 'revealed';
+
+  // A selection belongs to one phase of one sentence; a new phase starts at its first waiting word.
+  const moment = `${item.id} ${phase}`;
+  const [choice, setChoice] = useState<{ moment: string; index: number }>();
+  const selected = choice?.moment === moment ? choice.index : (nextToTag(round, -1) ?? openIndexes(round).at(-1));
+
+  function select(index: number): void {
+    say(item.tokens[index].text);
+    if (isRevealed || openIndexes(round).includes(index)) setChoice({ moment, index });
+  }
+
+  function give(tag: Tag): void {
+    if (selected === undefined) return;
+    say(tag);
+    void dispatch(tagWord(selected, tag));
+    setChoice({ moment, index: nextToTag(withTag(round, selected, tag), selected) ?? selected });
+  }
+
+  return (
+    <DrillFrame
+      title="Challenge"
+      step={sentenceNumber(round)}
+      stepCount={ROUND_LENGTH}
+      isStepDone={phase !== 'tagging'}
+      onClose={navigation.goBack}
+      speech={<MascotSays {...challengeLine(round, selected)} size={isShort ? 56 : 80} />}
+      canGoOn={isRevealed || canCheck(round)}
+      onCheck={isRevealed ? undefined : () => dispatch(check(cheer))}
+      onNext={() => dispatch(nextSentence())}
+    >
+      <View style={[surfaces.paper, styles.sentence]}>
+        {item.level === 1 && !isRevealed && !isShort && (
+          <Scene pictures={[...treePictures(item.tree).values()]} height={96} />
+        )}
+        <View role="group" aria-label={`Sentence: ${textOf(item.tokens)}`} style={[surfaces.wrap, styles.chips]}>
+          {item.tokens.map((word, index) => {
+            const isRight = checkedTag(round, index);
+            return (
+              <WordChip
+                key={index}
+                word={word}
+                isLast={index === item.tokens.length - 1}
+                tag={tags[index]}
+                result={isRight === undefined ? undefined : resultOf(isRight)}
+                isSelected={index === selected}
+                onPress={() => select(index)}
+              />
+            );
+          })}
+          <HearButton text={textOf(item.tokens)} />
+        </View>
+      </View>
+      {isRevealed ? (
+        <Reveal round={round} />
+      ) : (
+        <View role="group" aria-label="Tags" style={surfaces.wrap}>
+          {TAGS.map((tag) => (
+            <CategoryKey key={tag} category={tag} onPress={() => give(tag)} />
+          ))}
+        </View>
+      )}
+      {phase === 'correcting' && (
+        <Button label="Show me" icon="eye" style={styles.skip} onPress={() => dispatch(skipCorrection())} />
+      )}
+    </DrillFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  sentence: { gap: space.md, padding: space.sm, paddingVertical: space.md },
+  chips: { alignItems: 'center', rowGap: space.md },
+  skip: { alignSelf: 'center' },
+});

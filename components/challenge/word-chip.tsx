@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
+import { CategoryLabel } from '@/components/ui/category-label';
+import { Key } from '@/components/ui/key';
+import { RESULT_FILLS, ResultMark, type Result } from '@/components/ui/result-mark';
+import { colors, radius, space } from '@/constants/theme';
+import type { Tag, TaggedWord } from '@/grammar/tagging';
+
+type Props = {
+  word: TaggedWord;
+  isLast: boolean;
+  tag: Tag | null;
+  result: Result | undefined;
+  isSelected: boolean;
+  onPress: () => void;
+};
+
+export function WordChip({ word, isLast, tag, result, isSelected, onPress }: Props): ReactElement {
+  const shownTag = word.scored ? tag : word.category;
+  const label = [word.text, shownTag ?? 'no tag', word.scored ? result : 'not scored'].filter(Boolean).join(', ');
+  const fill = !word.scored ? colors.grey : result && RESULT_FILLS[result];
+  return (
+    <Key
+      label={label}
+      corner={radius.chip}
+      fill={fill}
+      isSelected={isSelected}
+      // A wrong chip stays coral while it is the one to correct, and a heavy outline shows that it is selected.
+      faceStyle={[styles.face, isSelected && styles.selected, isSelected && result && { backgroundColor: fill }]}
+      onPress={onPress}
+    >
+      <AppText variant="bigWord">{isLast ? `${word.text}.` : word.text}</AppText>
+      <View style={styles.tag}>
+        {shownTag ? (
+          <CategoryLabel category={shownTag} />
+        ) : (
+          <AppText variant="label" isSoft>
+            ?
+          </AppText>
+        )}
+      </View>
+      {result && <ResultMark result={result} />}
+    </Key>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { minWidth: 88, paddingBottom: space.xs, paddingHorizontal: space.sm },
+  selected: { borderWidth: 4, paddingBottom: space.xs - 2, paddingHorizontal: space.sm - 2, marginTop: -2 },
+  tag: { height: Math.round(20 * TEXT_SCALE), justifyContent: 'center' },
+});

@@ -1,0 +1,135 @@
+import { useCallback, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { CarriedWord } from '@/components/create/carried-word';
+import { EditTools } from '@/components/create/edit-tools';
+import { SavedDialog } from '@/components/create/saved-dialog';
+import { SentenceBar } from '@/components/create/sentence-bar';
+import { TreeCanvas, type CanvasHandle } from '@/components/create/tree-canvas';
+import { useWordDrag } from '@/components/create/use-word-drag';
+import { WordDrawer } from '@/components/create/word-drawer';
+import { Tool } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { MascotSays } from '@/components/ui/mascot-says';
+import { Scroller } from '@/components/ui/scroller';
+import { SoundSwitch } from '@/components/ui/sound-switch';
+import { surfaces } from '@/components/ui/surfaces';
+import { Window } from '@/components/ui/window';
+import { colors, space } from '@/constants/theme';
+import type { Entry } from '@/grammar/entries';
+import { clashingNodes, judge } from '@/grammar/rules/judge';
+import { wordSentence } from '@/grammar/wording';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useResultSound, useSay } from '@/hooks/use-sound';
+import { useAppDispatch, useAppSelector, useStudent } from '@/hooks/use-store';
+import { useViewport } from '@/hooks/use-viewport';
+import { createLine } from '@/learning/create-coach';
+import { edit, mend, save, selectNode } from '@/store/create-actions';
+import type { Workbench } from '@/store/student-slice';
+
+export function CreateScreen(): ReactElement | null {
+  const workbench = useAppSelector(({ student }) => student.workbench);
+  return workbench && <Bench workbench={workbench} />;
+}
+
+function Bench({ workbench }: { workbench: Workbench }): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const say = useSay();
+  const sound = useResultSound();
+  const { level } = useStudent();
+  const { isWide, isShort } = useViewport();
+  const justSaved = useAppSelector(({ student }) => student.justSaved);
+  const canvas = useRef<CanvasHandle>(null);
+
+  const { editor } = workbench;
+  const { sentence, focus } = editor;
+  const verdict = judge(sentence);
+  const clashingIds = clashingNodes(sentence, verdict);
+  const { mend: fix, ...line } = createLine(editor, verdict);
+
+  function place(word: Entry, nodeId: string | undefined): void {
+    if (nodeId === undefined) return;
+    say(word.lemma);
+    void dispatch(edit({ type: 'place', nodeId, lexId: word.id }));
+  }
+  const { carried, finger, ...drag } = useWordDrag((word, point) => place(word, canvas.current?.nodeUnder(point)?.id));
+  const select = useCallback((id: string) => void dispatch(selectNode(id)), [dispatch]);
+
+  function celebrate(text: string): void {
+    sound(true);
+    say(text);
+  }
+
+  const speech = (
+    <View style={styles.inset}>
+      <MascotSays
+        {...line}
+        size={isWide && !isShort ? 84 : 48}
+        action={
+          fix && (
+            <Tool label="Fix it" sign={<Icon name="build" />} fill={colors.mint} onPress={() => dispatch(mend(fix))} />
+          )
+        }
+      />
+    </View>
+  );
+  const tools = <EditTools editor={editor} level={level} wraps={isWide} />;
+
+  return (
+    <GestureHandlerRootView style={surfaces.fill}>
+      <Window title={workbench.isEdit ? 'Edit' : 'Create'} onBack={navigation.goBack} action={<SoundSwitch />}>
+        <Scroller tabIndex={-1} bounces={false} contentContainerStyle={styles.page}>
+          <View style={[styles.work, isWide && styles.beside]}>
+            <TreeCanvas
+              ref={canvas}
+              sentence={sentence}
+              hasPictures={level === 1}
+              selectedId={focus.nodeId}
+              clashingIds={clashingIds}
+              onSelect={select}
+              onRemove={(nodeId) => dispatch(edit({ type: 'remove', nodeId }))}
+            />
+            {isWide && (
+              <View style={styles.side}>
+                {speech}
+                {tools}
+              </View>
+            )}
+          </View>
+          <View style={styles.under}>
+            <View style={styles.inset}>
+              <SentenceBar
+                wording={wordSentence(sentence)}
+                clashingIds={clashingIds}
+                canSave={verdict.problems.length === 0}
+                onSave={() => dispatch(save(celebrate))}
+              />
+            </View>
+            {!isWide && speech}
+            {!isWide && tools}
+          </View>
+          <WordDrawer
+            tree={sentence.tree}
+            focus={focus}
+            level={level}
+            drag={drag}
+            onPick={(word) => place(word, focus.nodeId)}
+          />
+        </Scroller>
+      </Window>
+      {carried && <CarriedWord word={carried} finger={finger} />}
+      {justSaved && <SavedDialog {...justSaved} />}
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { backgroundColor: colors.paper, flexGrow: 1 },
+  work: { flexGrow: 1 },
+  beside: { flexDirection: 'row' },
+  side: { gap: space.md, justifyContent: 'center', paddingVertical: space.xs, width: 340 },
+  under: { gap: space.xs, paddingBottom: 6 },
+  inset: { paddingHorizontal: space.sm },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Tool } from '@/components/ui/button';
+import { Hearable } from '@/components/ui/hearable';
+import { Icon } from '@/components/ui/icon';
+import { Scroller } from '@/components/ui/scroller';
+import { surfaces } from '@/components/ui/surfaces';
+import { WordedText } from '@/components/ui/worded-text';
+import { colors, radius, space } from '@/constants/theme';
+import type { Wording } from '@/grammar/wording';
+import { useViewport } from '@/hooks/use-viewport';
+
+type Props = { wording: Wording; clashingIds: Set<string>; canSave: boolean; onSave: () => void };
+
+const MANY_WORDS = 7;
+
+/** The live sentence, and Save beside it. Only a sentence that can be saved has its full stop or is read aloud. */
+export function SentenceBar({ wording, clashingIds, canSave, onSave }: Props): ReactElement {
+  const { isShort, isWide } = useViewport();
+  const { text, tokens } = wording;
+  const variant = isWide ? 'bigWord' : tokens.length > MANY_WORDS ? 'smallWord' : 'word';
+  return (
+    <View style={styles.bar}>
+      <View role="group" aria-label="Your sentence" aria-live="polite" style={[surfaces.outlined, styles.sentence]}>
+        <Scroller style={{ maxHeight: isShort ? 64 : 92 }} contentContainerStyle={styles.text}>
+          <Hearable text={canSave ? text : undefined}>
+            <WordedText
+              variant={variant}
+              isCentered
+              tokens={tokens}
+              ending={canSave ? '.' : ''}
+              clashingIds={clashingIds}
+            />
+          </Hearable>
+        </Scroller>
+      </View>
+      <Tool
+        label="Save"
+        sign={<Icon name="checkmark" size={28} />}
+        corner={radius.button}
+        fill={canSave ? colors.mint : undefined}
+        disabled={!canSave}
+        style={isWide ? styles.wideSave : styles.save}
+        onPress={onSave}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: space.sm },
+  sentence: { backgroundColor: colors.white, borderRadius: radius.button, flex: 1, overflow: 'hidden' },
+  text: { flexGrow: 1, justifyContent: 'center' },
+  save: { minWidth: 76 },
+  wideSave: { minWidth: 140 },
+});

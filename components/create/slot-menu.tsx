@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Tool } from '@/components/ui/button';
+import { CategoryShape } from '@/components/ui/category-shape';
+import { Icon } from '@/components/ui/icon';
+import { STRUCTURES } from '@/constants/strings';
+import { colors } from '@/constants/theme';
+import type { Category } from '@/grammar/entries';
+import type { OptionalPart } from '@/grammar/offers';
+
+type Props = {
+  categories: Category[];
+  category: Category;
+  parts: OptionalPart[];
+  onCategory: (category: Category) => void;
+  onAdd: (part: OptionalPart) => void;
+};
+
+const PHRASE = { name: 'prepositional phrase', caption: 'phrase' };
+
+const PART_NAMES: Record<OptionalPart, { name: string; caption?: string }> = {
+  adjective: { name: 'adjective' },
+  object: { name: 'object' },
+  nounPhrasePP: PHRASE,
+  verbPhrasePP: PHRASE,
+  adverb: { name: 'adverb' },
+};
+
+/** What the selected slot takes, and the optional slots that its phrase can grow. */
+export function SlotMenu({ categories, category, parts, onCategory, onAdd }: Props): ReactElement {
+  return (
+    <>
+      {categories.map((each) => (
+        <Tool
+          key={each}
+          label={each}
+          sign={<CategoryShape category={each} size={26} />}
+          isSelected={each === category}
+          style={styles.tab}
+          onPress={() => onCategory(each)}
+        />
+      ))}
+      {parts.map((part) => {
+        const { name, caption = name } = PART_NAMES[part];
+        const sign = (
+          <View style={styles.sign}>
+            <Icon name="add" size={20} />
+            <CategoryShape category={STRUCTURES[part].shape} size={26} />
+          </View>
+        );
+        return (
+          <Tool
+            key={part}
+            label={`Add ${name}`}
+            caption={caption}
+            sign={sign}
+            fill={colors.paleMint}
+            style={styles.tab}
+            onPress={() => onAdd(part)}
+          />
+        );
+      })}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { flexGrow: 1, maxWidth: 160 },
+  sign: { alignItems: 'center', flexDirection: 'row' },
+});

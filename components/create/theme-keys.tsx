@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { Tool } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Picture } from '@/components/ui/picture';
+import type { Theme } from '@/grammar/word-finding';
+
+export const RECENT = 'Recent';
+
+type Props = {
+  themes: Theme[];
+  page: string;
+  hasRecent: boolean;
+  onPage: (title: string) => void;
+  onSearch: () => void;
+};
+
+/** Recent is always there, so that the themes never move from where a child has learned them. */
+export function ThemeKeys({ themes, page, hasRecent, onPage, onSearch }: Props): ReactElement {
+  return (
+    <>
+      <Tool label="Search" sign={<Icon name="search" />} onPress={onSearch} />
+      <Tool
+        label={RECENT}
+        sign={<Icon name="time" />}
+        disabled={!hasRecent}
+        isSelected={page === RECENT}
+        onPress={() => onPage(RECENT)}
+      />
+      {themes.map(({ title, picture }) => (
+        <Tool
+          key={title}
+          label={title}
+          sign={<Picture name={picture} size={28} />}
+          isSelected={page === title}
+          onPress={() => onPage(title)}
+        />
+      ))}
+    </>
+  );
+}

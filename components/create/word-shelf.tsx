@@ -1,0 +1,97 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import type { WordDrag } from '@/components/create/use-word-drag';
+import { TEXT_SCALE } from '@/components/ui/app-text';
+import { RoundButton } from '@/components/ui/button';
+import { textWidth } from '@/components/ui/text-width';
+import { WordTile } from '@/components/ui/word-tile';
+import { fontSize, space, target } from '@/constants/theme';
+import type { Entry } from '@/grammar/entries';
+import { useViewport } from '@/hooks/use-viewport';
+import { wordPicture } from '@/learning/pictures';
+import { hasMouse } from '@/services/pointer';
+
+type Props = { words: Entry[]; drag: Omit<WordDrag, 'carried' | 'finger'>; onPick: (word: Entry) => void };
+
+const LEAST_TILE_WIDTH = 82;
+const PAGE_SHARE = 0.6;
+
+/** The drawer's words, in columns that scroll sideways. A mouse cannot drag a list along, so it gets arrows. */
+export function WordShelf({ words, drag, onPick }: Props): ReactElement {
+  const { width, isShort } = useViewport();
+  const list = useRef<FlashListRef<Entry[]>>(null);
+  const rows = isShort || TEXT_SCALE > 1.3 ? 1 : 2;
+  const tileHeight = Math.round(26 * TEXT_SCALE) + (isShort ? 34 : 54);
+  const columns = Array.from({ length: Math.ceil(words.length / rows) }, (_, index) =>
+    words.slice(index * rows, (index + 1) * rows),
+  );
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [words]);
+
+  function page(direction: 1 | -1): void {
+    const offset = (list.current?.getAbsoluteLastScrollOffset() ?? 0) + direction * width * PAGE_SHARE;
+    list.current?.scrollToOffset({ offset: Math.max(0, offset), animated: true });
+  }
+
+  function renderColumn({ item: column }: { item: Entry[] }): ReactElement {
+    const widest = Math.max(
+      ...column.map(({ lemma, picture }) => textWidth(lemma, fontSize.heading) + (isShort && picture ? 36 : 0)),
+    );
+    return (
+      <View style={[styles.column, { width: Math.max(LEAST_TILE_WIDTH, widest + space.xl) + space.xs }]}>
+        {column.map((word, row) => (
+          <WordTile
+            key={row}
+            label={word.lemma}
+            text={word.category === 'article' && word.lemma === 'a' ? 'a / an' : undefined}
+            picture={wordPicture(word.id)}
+            size={isShort ? 'low' : 'usual'}
+            style={{ height: tileHeight }}
+            onPointerDown={() => drag.touch(word)}
+            onTouchStart={() => drag.touch(word)}
+            onPress={() => !drag.isDragging() && onPick(word)}
+          />
+        ))}
+      </View>
+    );
+  }
+
+  const arrows = hasMouse() && (
+    <View style={[styles.arrows, rows === 1 && styles.arrowsInLine]}>
+      <RoundButton label="Earlier words" icon="chevron-back" repeats onPress={() => page(-1)} />
+      <RoundButton label="More words" icon="chevron-forward" repeats onPress={() => page(1)} />
+    </View>
+  );
+
+  return (
+    <View style={[styles.shelf, { height: Math.max(target.child, rows * (tileHeight + space.xs) - space.xs) }]}>
+      <GestureDetector gesture={drag.gesture} touchAction="pan-x">
+        <View collapsable={false} role="group" aria-label="Words" style={styles.list}>
+          <FlashList
+            ref={list}
+            contentContainerStyle={styles.content}
+            data={columns}
+            drawDistance={LEAST_TILE_WIDTH}
+            horizontal
+            maintainVisibleContentPosition={{ disabled: true }}
+            renderItem={renderColumn}
+            showsHorizontalScrollIndicator={false}
+          />
+        </View>
+      </GestureDetector>
+      {arrows}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shelf: { flexDirection: 'row' },
+  list: { flex: 1 },
+  content: { paddingHorizontal: space.sm },
+  column: { gap: space.xs, paddingRight: space.xs },
+  arrows: { alignItems: 'center', gap: space.xs, justifyContent: 'space-evenly', paddingHorizontal: space.xs },
+  arrowsInLine: { flexDirection: 'row' },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LevelProgress } from '@/components/levels/level-progress';
+import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
+import { AvatarBadge } from '@/components/ui/avatar-badge';
+import { Tool } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { LevelBadge } from '@/components/ui/level-badge';
+import { SoundSwitch } from '@/components/ui/sound-switch';
+import { surfaces } from '@/components/ui/surfaces';
+import { outline, space, target } from '@/constants/theme';
+import { useStudent } from '@/hooks/use-store';
+
+export function StudentCard({ onSwitch }: { onSwitch: () => void }): ReactElement {
+  const { avatar, displayName, level } = useStudent();
+  return (
+    <View style={[surfaces.card, styles.card]}>
+      <View style={styles.top}>
+        <AvatarBadge avatar={avatar} size={target.child} />
+        <View style={styles.name}>
+          <AppText role="heading" variant="heading" style={styles.heading}>
+            {displayName}
+          </AppText>
+          <LevelBadge level={level} />
+        </View>
+        <SoundSwitch />
+        <Tool label="Switch student" caption="Switch" sign={<Icon name="people" />} onPress={onSwitch} />
+      </View>
+      <LevelProgress />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderWidth: outline.thick, gap: space.sm, padding: space.md },
+  top: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  name: { alignItems: 'flex-start', flexBasis: 68 * TEXT_SCALE, flexGrow: 1, flexShrink: 1, gap: 2 },
+  heading: { maxWidth: '100%' },
+});

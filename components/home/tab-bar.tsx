@@ -1,0 +1,76 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { surfaces } from '@/components/ui/surfaces';
+import { Tappable } from '@/components/ui/tappable';
+import { colors, measure, outline, radius, space, target } from '@/constants/theme';
+import type { TabRoutes } from '@/hooks/use-app-navigation';
+
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Home: 'home',
+  Levels: 'trail-sign',
+  'My Sentences': 'book',
+  Gallery: 'images',
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => (
+          <Tappable
+            key={key}
+            role="tab"
+            label={name}
+            isSelected={index === state.index}
+            style={({ pressed }) => [
+              surfaces.centered,
+              styles.tab,
+              index === state.index && styles.selected,
+              pressed && styles.pressed,
+            ]}
+            onPress={() => navigation.navigate(name)}
+          >
+            <Icon name={ICONS[name as keyof TabRoutes]} size={26} />
+            <AppText variant="label" isCentered>
+              {name}
+            </AppText>
+          </Tappable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** On the web a tab that is out of view would still be reached by the keyboard. */
+export function TabScene({ children }: { children: ReactNode }): ReactElement {
+  return <View style={useIsFocused() ? surfaces.fill : styles.hidden}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.white, borderTopColor: colors.ink, borderTopWidth: outline.thick },
+  tabs: {
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: TEXT_SCALE > 1 ? 'wrap' : 'nowrap',
+    maxWidth: measure.column,
+    padding: space.xs,
+    width: '100%',
+  },
+  tab: {
+    borderColor: colors.clear,
+    borderRadius: radius.button,
+    borderWidth: outline.thin,
+    flexGrow: 1,
+    minHeight: target.child,
+    minWidth: target.child,
+    paddingHorizontal: space.xs,
+  },
+  selected: { backgroundColor: colors.sun, borderColor: colors.ink },
+  pressed: { backgroundColor: colors.mist },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
+import { AvatarBadge } from '@/components/ui/avatar-badge';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Key } from '@/components/ui/key';
+import { LevelBadge } from '@/components/ui/level-badge';
+import { Mascot } from '@/components/ui/mascot';
+import { Outdoors } from '@/components/ui/outdoors';
+import { surfaces } from '@/components/ui/surfaces';
+import { NOTICES } from '@/constants/strings';
+import { measure, outline, space } from '@/constants/theme';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useViewport } from '@/hooks/use-viewport';
+import { openStudent } from '@/store/turns';
+
+/** Up to this many students get large tiles; a class gets small ones, so that more fit without scrolling. */
+const FEW = 6;
+
+export function PickerScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const profiles = useAppSelector(({ device }) => device.profiles);
+  const { width } = useViewport();
+  const isFew = profiles.length <= FEW;
+  const room = Math.min(width - 2 * space.md, measure.wideColumn);
+  const columns = Math.max(1, Math.floor(room / ((isFew ? 140 : 112) * TEXT_SCALE)));
+  const tileWidth = Math.floor((room + space.sm) / columns) - space.sm - 1;
+  const adultButton = (
+    <Button
+      label="Adult"
+      icon="lock-closed"
+      tone={profiles.length > 0 ? 'plain' : 'main'}
+      onPress={() => navigation.navigate('AdultGate')}
+    />
+  );
+
+  if (profiles.length === 0) {
+    return (
+      <Outdoors>
+        <View style={[surfaces.card, styles.empty]}>
+          <EmptyState mood="waving" message={NOTICES.noStudents}>
+            {adultButton}
+          </EmptyState>
+        </View>
+      </Outdoors>
+    );
+  }
+
+  return (
+    <Outdoors>
+      <View style={styles.corner}>{adultButton}</View>
+      <View style={[surfaces.row, styles.greeting]}>
+        <Mascot mood="waving" size={isFew ? 120 : 80} />
+        <AppText role="heading" variant="title">
+          Who are you?
+        </AppText>
+      </View>
+      <View style={[surfaces.wrap, styles.tiles]}>
+        {profiles.map(({ id, avatar, displayName, level }) => (
+          <Key
+            key={id}
+            label={`${displayName}, Level ${level}`}
+            style={{ width: tileWidth }}
+            faceStyle={styles.tile}
+            onPress={() => dispatch(openStudent(id))}
+          >
+            <AvatarBadge avatar={avatar} size={isFew ? 76 : 52} />
+            <AppText variant={isFew ? 'heading' : 'strong'} isCentered style={styles.name}>
+              {displayName}
+            </AppText>
+            <LevelBadge level={level} />
+          </Key>
+        ))}
+      </View>
+    </Outdoors>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { alignSelf: 'center', borderWidth: outline.thick, marginVertical: 'auto', maxWidth: '100%' },
+  corner: { alignSelf: 'flex-start', marginBottom: -space.lg },
+  greeting: { justifyContent: 'center' },
+  tiles: { alignSelf: 'center', maxWidth: measure.wideColumn, width: '100%' },
+  tile: { borderWidth: outline.thick, gap: space.xs, paddingVertical: space.md },
+  name: { maxWidth: '100%' },
+});

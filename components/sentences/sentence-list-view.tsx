@@ -1,0 +1,36 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Scroller } from '@/components/ui/scroller';
+import { surfaces } from '@/components/ui/surfaces';
+import { space } from '@/constants/theme';
+import type { PagedSentences } from '@/hooks/use-sentence-list';
+import { noteActivity } from '@/services/activity';
+import type { ListedSentence } from '@/types/sentence';
+
+type Props = { list: PagedSentences; empty: ReactElement; renderRow: (sentence: ListedSentence) => ReactElement };
+
+export function SentenceListView({ list, empty, renderRow }: Props): ReactElement | null {
+  if (!list.sentences) return null;
+  if (list.sentences.length === 0) return <Scroller contentContainerStyle={styles.empty}>{empty}</Scroller>;
+  return (
+    <FlashList
+      contentContainerStyle={styles.list}
+      data={list.sentences}
+      keyExtractor={({ id }) => id}
+      // The newest entry goes on top, where it must be seen.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={1}
+      onScroll={noteActivity}
+      renderItem={({ item }) => <View style={[surfaces.column, styles.row]}>{renderRow(item)}</View>}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1, justifyContent: 'center' },
+  list: { paddingVertical: space.md },
+  row: { paddingVertical: space.xs },
+});

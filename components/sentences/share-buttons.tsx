@@ -1,0 +1,51 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { drawableTree } from '@/components/sentences/sentence-panel';
+import { ShareCard } from '@/components/sentences/share-card';
+import { Button } from '@/components/ui/button';
+import { surfaces } from '@/components/ui/surfaces';
+import { useAppDispatch, useFlag } from '@/hooks/use-store';
+import { outlineOf } from '@/learning/outline';
+import type { Shareable } from '@/services/sharing/shareable';
+import { shareOutside } from '@/store/sentence-actions';
+import type { SavedSentence } from '@/types/sentence';
+
+export function ShareButtons({ sentence }: { sentence: SavedSentence }): ReactElement {
+  const dispatch = useAppDispatch();
+  const card = useRef<View>(null);
+  const [isSharing, setIsSharing] = useState(false);
+  const tree = drawableTree(sentence);
+  const hasImage = useFlag('imageSharing') && tree !== undefined;
+
+  async function offer(content: Shareable): Promise<void> {
+    if (isSharing) return;
+    setIsSharing(true);
+    await dispatch(shareOutside(content));
+    setIsSharing(false);
+  }
+
+  return (
+    <View style={surfaces.wrap}>
+      {hasImage && <ShareCard ref={card} sentence={tree} text={sentence.text} />}
+      {hasImage && (
+        <Button
+          label="Share as image"
+          icon="image"
+          style={styles.button}
+          onPress={() => card.current && offer({ view: card.current })}
+        />
+      )}
+      <Button
+        label="Share as text"
+        icon="document-text"
+        style={styles.button}
+        onPress={() => offer({ text: tree ? outlineOf(tree) : sentence.text })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Outdoors } from '@/components/ui/outdoors';
+import { surfaces } from '@/components/ui/surfaces';
+
+type Props = { message: string; action?: string; onRetry?: () => void };
+
+/** What fills the screen when the app cannot show itself. */
+export function StartupMessage({ message, action = 'Try again', onRetry }: Props): ReactElement {
+  return (
+    <Outdoors>
+      <View role="alert" style={[surfaces.card, styles.card]}>
+        <EmptyState mood="oops" message={message}>
+          {onRetry && <Button label={action} icon="refresh" tone="main" onPress={onRetry} />}
+        </EmptyState>
+      </View>
+    </Outdoors>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignSelf: 'center', marginVertical: 'auto', maxWidth: '100%' },
+});

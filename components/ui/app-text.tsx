@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+
+import { colors, fontFamily, fontSize } from '@/constants/theme';
+import { systemTextScale } from '@/services/text-scale';
+
+/** The reader's text size, up to 200%. It is applied here, not by the platform, so that the tree can size its nodes. */
+export const TEXT_SCALE = Math.min(2, Math.max(1, systemTextScale()));
+
+type Props = TextProps & { variant?: keyof typeof variants; isCentered?: boolean; isSoft?: boolean };
+
+export function AppText({ variant = 'body', isCentered, isSoft, style, ...props }: Props): ReactElement {
+  return (
+    <Text
+      allowFontScaling={false}
+      style={[variants[variant], isCentered && styles.centered, isSoft && styles.soft, style]}
+      {...props}
+    />
+  );
+}
+
+function type(size: number, leading: number, face: TextStyle): TextStyle {
+  const scaled = size * TEXT_SCALE;
+  return { color: colors.ink, flexShrink: 1, fontSize: scaled, lineHeight: Math.round(scaled * leading), ...face };
+}
+
+const variants = StyleSheet.create({
+  hero: type(fontSize.hero, 1.15, { fontWeight: '900' }),
+  title: type(fontSize.title, 1.2, { fontWeight: '900' }),
+  heading: type(fontSize.heading, 1.25, { fontWeight: '900' }),
+  strong: type(fontSize.body, 1.3, { fontWeight: '800' }),
+  body: type(fontSize.body, 1.35, { fontWeight: '500' }),
+  label: type(fontSize.small, 1.25, { fontWeight: '700' }),
+  small: type(fontSize.small, 1.35, { fontWeight: '500' }),
+  bigWord: type(fontSize.title, 1.4, { fontFamily: fontFamily.word }),
+  word: type(fontSize.word, 1.3, { fontFamily: fontFamily.word }),
+  smallWord: type(fontSize.heading, 1.3, { fontFamily: fontFamily.word }),
+  note: type(fontSize.note, 1.25, { fontFamily: fontFamily.note }),
+});
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  soft: { color: colors.softInk },
+});

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { CategoryShape } from '@/components/ui/category-shape';
+import type { Category } from '@/grammar/entries';
+
+export const LABEL_SHAPE_SIZE = 18;
+
+export function CategoryLabel({ category }: { category: Category }): ReactElement {
+  return (
+    <View style={styles.label}>
+      <CategoryShape category={category} size={LABEL_SHAPE_SIZE} />
+      <AppText variant="label" style={styles.name}>
+        {category}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { alignItems: 'center', flexDirection: 'row', gap: 2 },
+  name: { flexShrink: 0 },
+});

@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/app-text';
+import { Appear } from '@/components/ui/appear';
+import { Button, RoundButton } from '@/components/ui/button';
+import { Scroller } from '@/components/ui/scroller';
+import { Stage } from '@/components/ui/stage';
+import { surfaces } from '@/components/ui/surfaces';
+import { colors, measure, outline, radius, space } from '@/constants/theme';
+
+type Props = {
+  title: string;
+  onClose: () => void;
+  /** Keeps it at the top, where a keyboard or changing content does not move it. */
+  isPinned?: boolean;
+  children: ReactNode;
+};
+
+/** An outlined window over the scrim. It stays until it is dismissed; a stray tap outside does nothing. */
+export function Dialog({ title, onClose, isPinned, children }: Props): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={title}
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      statusBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      transparent
+    >
+      <Stage>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <View style={[styles.room, !isPinned && styles.middle, { marginBottom: bottom, marginTop: top }]}>
+            <Appear motion="spring" style={styles.window}>
+              <View style={styles.titleBar}>
+                <AppText role="heading" variant="heading" style={surfaces.fill}>
+                  {title}
+                </AppText>
+                <RoundButton label="Close" icon="close" onPress={onClose} />
+              </View>
+              <Scroller contentContainerStyle={styles.body}>{children}</Scroller>
+            </Appear>
+          </View>
+        </KeyboardAvoidingView>
+      </Stage>
+    </Modal>
+  );
+}
+
+type ConfirmProps = { title: string; message: string; action: string; onConfirm: () => void; onClose: () => void };
+
+export function ConfirmDialog({ title, message, action, onConfirm, onClose }: ConfirmProps): ReactElement {
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <AppText>{message}</AppText>
+      <Button label={action} icon="trash" tone="danger" onPress={onConfirm} />
+      <Button label="Cancel" onPress={onClose} />
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: colors.scrim, flex: 1 },
+  room: { alignItems: 'center', flex: 1, padding: space.md },
+  middle: { justifyContent: 'center' },
+  window: {
+    backgroundColor: colors.white,
+    borderColor: colors.ink,
+    borderRadius: radius.button,
+    borderWidth: outline.thick,
+    flexShrink: 1,
+    maxWidth: measure.dialog,
+    overflow: 'hidden',
+    width: '100%',
+  },
+  titleBar: {
+    alignItems: 'center',
+    backgroundColor: colors.paper,
+    borderBottomColor: colors.ink,
+    borderBottomWidth: outline.thick,
+    flexDirection: 'row',
+    gap: space.sm,
+    padding: space.xs,
+    paddingLeft: space.lg,
+  },
+  body: { gap: space.md, padding: space.lg },
+});

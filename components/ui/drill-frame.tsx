@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Scroller } from '@/components/ui/scroller';
+import { SoundSwitch } from '@/components/ui/sound-switch';
+import { surfaces } from '@/components/ui/surfaces';
+import { Window } from '@/components/ui/window';
+import { measure, space } from '@/constants/theme';
+
+type Props = {
+  title: string;
+  /** From 1. A new step starts at the top of the page. */
+  step: number;
+  stepCount: number;
+  isStepDone: boolean;
+  onClose: () => void;
+  speech: ReactNode;
+  canGoOn: boolean;
+  /** While it is given, the one button is Check; then it is Next. */
+  onCheck?: () => void;
+  onNext: () => void;
+  children: ReactNode;
+};
+
+/** The one frame of Challenge, the lessons and practice. */
+export function DrillFrame(props: Props): ReactElement {
+  const { title, step, stepCount, isStepDone, onClose, speech, canGoOn, onCheck, onNext, children } = props;
+  const button = (
+    <Button
+      label={onCheck ? 'Check' : 'Next'}
+      icon={onCheck ? 'checkmark' : 'arrow-forward'}
+      tone="main"
+      disabled={!canGoOn}
+      onPress={onCheck ?? onNext}
+    />
+  );
+  return (
+    <Window title={title} onBack={onClose} action={<SoundSwitch />} footer={button}>
+      <Scroller key={step} contentContainerStyle={[surfaces.column, styles.content]}>
+        <View style={surfaces.row}>
+          <View style={surfaces.fill}>
+            <ProgressBar
+              label={`${title} progress`}
+              fraction={(isStepDone ? step : step - 1) / stepCount}
+              height={10}
+            />
+          </View>
+          <AppText variant="label">{`${step} of ${stepCount}`}</AppText>
+        </View>
+        {speech}
+        {children}
+      </Scroller>
+    </Window>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.md, maxWidth: measure.wideColumn, paddingVertical: space.md },
+});

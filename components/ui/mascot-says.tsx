@@ -1,0 +1,77 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Hearable } from '@/components/ui/hearable';
+import { Mascot, type Mood } from '@/components/ui/mascot';
+import { surfaces } from '@/components/ui/surfaces';
+import { colors, outline, radius, space } from '@/constants/theme';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { say } from '@/store/sound-actions';
+import { selectStudent } from '@/store/store';
+
+const FILLS: Record<Mood, string> = {
+  waving: colors.white,
+  happy: colors.white,
+  thinking: colors.white,
+  cheering: colors.paleMint,
+  oops: colors.paleCoral,
+};
+
+type Props = {
+  /** It may be spoken, so it never holds a student's name. */
+  text: string;
+  mood: Mood;
+  size?: number;
+  action?: ReactNode;
+};
+
+/** Twig with a bubble. A screen reader announces each new line, and at Level 1 it is read aloud unasked. */
+export function MascotSays({ text, mood, size = 72, action }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const isInView = useIsFocused();
+  const isEarlyReader = useAppSelector((state) => selectStudent(state)?.level === 1);
+
+  useEffect(() => {
+    if (!isInView) return;
+    // Android and the web announce the live region themselves.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+    if (isEarlyReader) dispatch(say(text, 'next'));
+  }, [dispatch, isEarlyReader, isInView, text]);
+
+  const fill = { backgroundColor: FILLS[mood] };
+  return (
+    <View style={styles.row}>
+      <View>
+        <Mascot mood={mood} size={size} />
+      </View>
+      <View role="status" aria-live="polite" style={styles.bubbleRoom}>
+        <Hearable text={text} style={[surfaces.outlined, styles.bubble, fill]}>
+          <AppText variant="note">{text}</AppText>
+        </Hearable>
+        <View style={[styles.tail, fill]} />
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const TAIL = 12;
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', flexDirection: 'row', gap: space.sm },
+  bubbleRoom: { flex: 1, justifyContent: 'center' },
+  bubble: { borderRadius: radius.button },
+  tail: {
+    borderBottomWidth: outline.thin,
+    borderColor: colors.ink,
+    borderLeftWidth: outline.thin,
+    height: TAIL,
+    left: 1 - TAIL / 2,
+    pointerEvents: 'none',
+    position: 'absolute',
+    transform: [{ rotate: '45deg' }],
+    width: TAIL,
+  },
+});

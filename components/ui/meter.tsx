@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { CategoryShape } from '@/components/ui/category-shape';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { surfaces } from '@/components/ui/surfaces';
+import { PARTS_OF_SPEECH } from '@/constants/strings';
+import { space } from '@/constants/theme';
+import type { Category } from '@/grammar/entries';
+
+type Props = { category: Category; fraction: number; figure: string };
+
+/** How well a part of speech is known. */
+export function Meter({ category, fraction, figure }: Props): ReactElement {
+  const name = PARTS_OF_SPEECH[category].plural;
+  return (
+    <View style={surfaces.row}>
+      <CategoryShape category={category} size={28} />
+      <View style={surfaces.fill}>
+        <View style={styles.caption}>
+          <AppText variant="label">{name}</AppText>
+          <AppText variant="small">{figure}</AppText>
+        </View>
+        <ProgressBar label={`${name}: ${figure}`} fraction={fraction} height={10} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { columnGap: space.sm, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+});

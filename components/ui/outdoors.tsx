@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Meadow } from '@/components/ui/meadow';
+import { Scroller } from '@/components/ui/scroller';
+import { surfaces } from '@/components/ui/surfaces';
+import { space } from '@/constants/theme';
+
+const GROUND_HEIGHT = 110;
+
+/** A screen with no title bar, whose content scrolls over the meadow. */
+export function Outdoors({ children }: { children: ReactNode }): ReactElement {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <View style={[surfaces.fill, { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
+      <Meadow groundHeight={GROUND_HEIGHT} />
+      <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: space.lg, padding: space.md },
+});

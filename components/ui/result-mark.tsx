@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { surfaces } from '@/components/ui/surfaces';
+import { colors, radius } from '@/constants/theme';
+
+export type Result = 'correct' | 'wrong';
+
+export const RESULT_FILLS: Record<Result, string> = { correct: colors.mint, wrong: colors.paleCoral };
+
+export function resultOf(isRight: boolean): Result {
+  return isRight ? 'correct' : 'wrong';
+}
+
+/** The tick or cross on a chip's corner, so that no result rests on color alone. */
+export function ResultMark({ result }: { result: Result }): ReactElement {
+  const backgroundColor = result === 'correct' ? colors.green : colors.coral;
+  return (
+    <View style={[surfaces.outlined, surfaces.centered, styles.mark, { backgroundColor }]}>
+      <Icon name={result === 'correct' ? 'checkmark' : 'close'} size={18} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { borderRadius: radius.round, height: 26, position: 'absolute', right: -7, top: -10, width: 26 },
+});

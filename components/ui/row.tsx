@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Key } from '@/components/ui/key';
+import { surfaces } from '@/components/ui/surfaces';
+import { colors, radius, space, target } from '@/constants/theme';
+
+type RowProps = {
+  leading: ReactNode;
+  title: string;
+  /** The title is a child's sentence. */
+  isSentence?: boolean;
+  detail?: string;
+  trailing?: ReactNode;
+  isSelected?: boolean;
+  onPress?: () => void;
+};
+
+export function Row({ leading, title, isSentence, detail, trailing, isSelected, onPress }: RowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View style={surfaces.fill}>
+        <AppText variant={isSentence ? 'smallWord' : 'strong'}>{title}</AppText>
+        {detail !== undefined && (
+          <AppText variant="small" isSoft>
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {trailing ?? (onPress && <Icon name="chevron-forward" />)}
+    </>
+  );
+  if (!onPress) return <View style={[surfaces.outlined, styles.row, styles.plain]}>{content}</View>;
+  return (
+    <Key
+      label={detail ? `${title} ${detail}` : title}
+      corner={radius.chip}
+      isSelected={isSelected}
+      faceStyle={styles.row}
+      onPress={onPress}
+    >
+      {content}
+    </Key>
+  );
+}
+
+export function IconTile({ icon, fill = colors.mist }: { icon: IconName; fill?: string }): ReactElement {
+  return (
+    <View style={[surfaces.outlined, surfaces.centered, styles.tile, { backgroundColor: fill }]}>
+      <Icon name={icon} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  plain: { backgroundColor: colors.white, borderRadius: radius.chip },
+  tile: { borderRadius: radius.chip, height: target.adult, width: target.adult },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Scroller } from '@/components/ui/scroller';
+import { space } from '@/constants/theme';
+
+type Props = { label: string; wraps?: boolean; children: ReactNode };
+
+/** A row of keys that scrolls sideways, or wraps where there is room for that. */
+export function Strip({ label, wraps, children }: Props): ReactElement {
+  return (
+    <View role="group" aria-label={label} style={wraps && [styles.row, styles.wrapping]}>
+      {wraps ? (
+        children
+      ) : (
+        <Scroller horizontal tabIndex={-1} contentContainerStyle={styles.row}>
+          {children}
+        </Scroller>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexGrow: 1, gap: space.xs, paddingHorizontal: space.sm },
+  wrapping: { flexGrow: 0, flexWrap: 'wrap' },
+});

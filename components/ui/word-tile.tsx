@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Key, type KeyProps } from '@/components/ui/key';
+import { Picture } from '@/components/ui/picture';
+import { radius, space } from '@/constants/theme';
+import type { Illustration } from '@/learning/pictures';
+
+type Props = KeyProps & { text?: string; picture?: Illustration; size?: 'low' | 'usual' | 'large' };
+
+const PICTURE_SIZES = { low: 32, usual: 42, large: 64 };
+
+/** A word to tap, under its picture. A low tile has the picture beside it. */
+export function WordTile({ text, picture, size = 'usual', children, ...props }: Props): ReactElement {
+  return (
+    <Key corner={radius.chip} faceStyle={[styles.face, styles[size]]} {...props}>
+      {picture && <Picture {...picture} size={PICTURE_SIZES[size]} />}
+      <AppText variant={size === 'large' ? 'bigWord' : 'smallWord'} isCentered>
+        {text ?? props.label}
+      </AppText>
+      {children}
+    </Key>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { paddingHorizontal: space.sm },
+  low: { flexDirection: 'row', gap: space.xs },
+  usual: {},
+  large: { minHeight: 80, minWidth: 96, paddingVertical: space.sm },
+});

@@ -1,0 +1,55 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { button, group, heading, tap } from '@/e2e/support/controls';
+
+export const liveSentence = (page: Page): Locator => group(page, 'Your sentence');
+export const drawerWord = (page: Page, word: string): Locator => button(group(page, 'Words'), word);
+export const treeNode = (page: Page, name: string | RegExp): Locator => button(group(page, 'Sentence tree'), name);
+
+/** Gives each word to the selected slot, through the drawer's search. */
+export async function findWords(page: Page, ...words: string[]): Promise<void> {
+  for (const word of words) {
+    await tap(page, 'Search');
+    await page.getByRole('textbox', { name: 'Word' }).fill(word);
+    await button(group(page, 'Found words'), new RegExp(`^${word}, `))
+      .first()
+      .click();
+  }
+}
+
+export async function chooseTense(page: Page, name: string): Promise<void> {
+  await tap(page, /^Tense: /);
+  await tap(page.getByRole('dialog'), new RegExp(`^${name}(?! progressive)`));
+}
+
+/** From Home and back to it. */
+export async function saveSentence(page: Page, words: string[], { isShared = false } = {}): Promise<void> {
+  await tap(page, 'Create');
+  await findWords(page, ...words);
+  await tap(page, 'Save');
+  await heading(page, 'Saved!').waitFor();
+  if (isShared) {
+    await tap(page, 'Share to gallery');
+    await page.getByText('In the gallery').last().waitFor();
+  }
+  await tap(page, 'Done');
+}
+
+/** At Level 4, in an empty Create: a sentence of 30 words, its phrases nested five deep. */
+export async function buildLongestSentence(page: Page): Promise<void> {
+  await findWords(page, 'the', 'dog');
+  for (const [index, noun] of ['cat', 'bird', 'frog', 'pig', 'owl'].entries()) {
+    await treeNode(page, /^noun: /)
+      .nth(index)
+      .click();
+    await tap(page, 'Add prepositional phrase');
+    await findWords(page, 'near', 'the');
+    for (const adjective of ['big', 'old']) {
+      await tap(page, 'Add adjective');
+      await findWords(page, adjective);
+    }
+    await findWords(page, noun);
+  }
+  await findWords(page, 'run');
+  await chooseTense(page, 'Future progressive');
+}

@@ -1,0 +1,38 @@
+/** How the drawer finds a word: by its theme or by its first letters. */
+import type { Category, Entry, Level } from '@/grammar/entries';
+import { spellingsOf, wordsAt } from '@/grammar/lexicon';
+import { LEXICON_FILES } from '@/grammar/lexicon-files';
+import { searchable } from '@/grammar/searchable';
+
+export type Theme = { title: string; picture: string; words: Entry[] };
+
+const themesByCategoryAndLevel = new Map<string, Theme[]>();
+
+export function themesAt(category: Category, level: Level): Theme[] {
+  const key = `${category} ${level}`;
+  let themes = themesByCategoryAndLevel.get(key);
+  if (!themes) {
+    const offered = wordsAt(category, level);
+    themes = LEXICON_FILES[category]
+      .map(({ theme, picture }) => ({ title: theme, picture, words: offered.filter((word) => word.theme === theme) }))
+      .filter(({ words }) => words.length > 0);
+    themesByCategoryAndLevel.set(key, themes);
+  }
+  return themes;
+}
+
+/** Any form finds its word ("mice", "ran", "an"). Exact matches come first, then the easier words. */
+export function searchWords(typed: string, categories: Category[], level: Level): Entry[] {
+  const query = searchable(typed);
+  if (query === '') return [];
+  const exact: Entry[] = [];
+  const started: Entry[] = [];
+  for (const word of categories.flatMap((category): Entry[] => wordsAt(category, level))) {
+    const spellings = spellingsOf(word).map((spelling) => spelling.toLowerCase());
+    if (spellings.includes(query)) exact.push(word);
+    else if (spellings.some((spelling) => spelling.startsWith(query))) started.push(word);
+  }
+  const easiestFirst = (a: Entry, b: Entry): number => a.minLevel - b.minLevel || a.lemma.length - b.lemma.length;
+  const lemmaFirst = (a: Entry, b: Entry): number => Number(b.lemma === query) - Number(a.lemma === query);
+  return [...exact.sort(lemmaFirst), ...started.sort(easiestFirst)];
+}

@@ -1,0 +1,71 @@
+import * as v from 'valibot';
+
+import type { Clock } from '@/services/clock';
+import { jsonColumn, parseStored } from '@/services/database/rows';
+import type { SecretStore } from '@/services/pin/secret-store';
+
+export const MOST_TRIES = 5;
+export const LOCK_MS = 5 * 60_000;
+
+const KEY = 'adult-lock';
+
+export type Verdict = { kind: 'right' } | { kind: 'wrong'; triesLeft: number } | { kind: 'locked'; msLeft: number };
+
+export type Lockout = {
+  msLeft(): Promise<number>;
+  /** Runs `isRight` as one of the five tries, unless the area is locked. */
+  attempt(isRight: () => Promise<boolean>): Promise<Verdict>;
+  clear(): Promise<void>;
+};
+
+type Tries = { adultFailedTries: number; lockedUntil: number | null };
+
+const NO_TRIES: Tries = { adultFailedTries: 0, lockedUntil: null };
+
+export function createLockout(secrets: SecretStore, clock: Clock): Lockout {
+  let latestEnd = Infinity;
+
+  const write = (tries: Tries): Promise<void> => secrets.setItem(KEY, JSON.stringify(tries));
+
+  async function clear(): Promise<void> {
+    await write(NO_TRIES);
+    latestEnd = Infinity;
+  }
+
+  async function read(): Promise<Tries> {
+    const schema = jsonColumn(v.object({ adultFailedTries: v.number(), lockedUntil: v.nullable(v.number()) }));
+    // A keystore that cannot decrypt this record must not also bar the recovery code.
+    const tries = parseStored(schema, await secrets.getItem(KEY).catch(() => null)) ?? NO_TRIES;
+    if (tries.lockedUntil === null) return tries;
+
+    // Setting the clock back must not stretch a lock, so the end only ever moves nearer.
+    const now = clock.now();
+    const left = Math.min(tries.lockedUntil - now, LOCK_MS, latestEnd - clock.elapsed());
+    if (left <= 0) return clear().then(() => NO_TRIES);
+    latestEnd = clock.elapsed() + left;
+    const corrected = { ...tries, lockedUntil: Math.ceil(now + left) };
+    if (corrected.lockedUntil < tries.lockedUntil) await write(corrected);
+    return corrected;
+  }
+
+  const timeLeft = ({ lockedUntil }: Tries): number =>
+    lockedUntil === null ? 0 : Math.max(1, lockedUntil - clock.now());
+
+  async function attempt(isRight: () => Promise<boolean>): Promise<Verdict> {
+    const tries = await read();
+    if (tries.lockedUntil !== null) return { kind: 'locked', msLeft: timeLeft(tries) };
+
+    // The try is counted before it is judged, so closing the app cannot take it back.
+    const triesLeft = MOST_TRIES - tries.adultFailedTries - 1;
+    await write({
+      adultFailedTries: MOST_TRIES - triesLeft,
+      lockedUntil: triesLeft > 0 ? null : clock.now() + LOCK_MS,
+    });
+    if (await isRight()) return clear().then(() => ({ kind: 'right' }));
+    if (triesLeft > 0) return { kind: 'wrong', triesLeft };
+    latestEnd = clock.elapsed() + LOCK_MS;
+    return { kind: 'locked', msLeft: LOCK_MS };
+  }
+
+  return { msLeft: async () => timeLeft(await read()), attempt, clear };
+}

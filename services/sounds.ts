@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
+
+const SOURCES = {
+  right: (): number => require('@/assets/generated/right.wav'),
+  wrong: (): number => require('@/assets/generated/wrong.wav'),
+  levelUp: (): number => require('@/assets/generated/level-up.wav'),
+};
+
+export type Sound = keyof typeof SOURCES;
+
+const SOUND_ON_KEY = 'soundOn';
+const players: Partial<Record<Sound, AudioPlayer>> = {};
+
+export function playSound(sound: Sound): void {
+  const player = (players[sound] ??= createAudioPlayer(SOURCES[sound]()));
+  player
+    .seekTo(0)
+    .then(() => player.play())
+    .catch(() => undefined);
+}
+
+export function stopSounds(): void {
+  for (const player of Object.values(players)) player.pause();
+}
+
+export async function readSoundOn(): Promise<boolean> {
+  return (await AsyncStorage.getItem(SOUND_ON_KEY).catch(() => null)) !== 'false';
+}
+
+export function writeSoundOn(soundOn: boolean): Promise<void> {
+  return AsyncStorage.setItem(SOUND_ON_KEY, String(soundOn));
+}
