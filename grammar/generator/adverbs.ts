@@ -24,11 +24,26 @@ const NATURAL_FORMS: [Selection, string[]][] = [
     ['present', 'past', 'future'],
   ],
   [
-    ['GLAD', 'UNEASY', 'sleepily', 'hungrily', 'excitedly', 'shyly'],
+    ['GLAD', 'cheerfully', 'UNEASY', 'sleepily', 'hungrily', 'excitedly', 'shyly'],
     ['present', 'past', 'present+ing', 'past+ing'],
   ],
 ];
 const HABIT = ['HOW_OFTEN', '-again'];
+/** Nobody says "studied for the test hard". */
+const CLINGS_TO_VERB = [
+  'BRIGHT',
+  'SKILLED',
+  'GLAD',
+  'cheerfully',
+  'LOUD',
+  'SUDDEN',
+  'hard',
+  'softly',
+  'aloud',
+  'beautifully',
+  'sweetly',
+  'deeply',
+];
 const TIME = ['WHEN', 'HOW_OFTEN', 'early', 'late'];
 
 function fits(adverb: Adverb, { plan }: Draft, { hasObject, hasPhrase, isSubjectPlaced }: Surroundings): boolean {
@@ -37,9 +52,10 @@ function fits(adverb: Adverb, { plan }: Draft, { hasObject, hasPhrase, isSubject
   if (forms && !forms.includes(form)) return false;
   // Nobody eats one apple often.
   if (hasObject && selects(HABIT, adverb)) return false;
+  if (hasPhrase && selects(CLINGS_TO_VERB, adverb)) return false;
   if (adverb.place) return !hasPhrase && !isSubjectPlaced;
-  // So far from its verb, only a time still sounds natural.
-  return !(hasObject && hasPhrase) || selects(TIME, adverb);
+  // So far from its verb, or after "will be", only a time still sounds natural.
+  return !((hasObject && hasPhrase) || form === 'future+ing') || selects(TIME, adverb);
 }
 
 export function pickAdverb(draft: Draft, surroundings: Surroundings): Adverb | undefined {

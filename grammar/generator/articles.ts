@@ -15,8 +15,24 @@ const THE_MANY: NounForm = { article: 'the', number: 'pl' };
 const MANY: NounForm = { number: 'pl' };
 
 const COME_IN_NUMBERS = ['LIVING', 'HANDHELD', 'PLANT', 'VEHICLE', 'FRUIT', 'SEVERAL', '-GROUP'];
+const UNKNOWN = ['UNKNOWN', 'RELATION'];
 /** Several doers each have their own. */
-const ONE_EACH = ['CLOTHES', 'ACCESSORY', 'FRUIT', 'SEVERAL', 'bike', 'bicycle', 'scooter', 'nap', 'bath'];
+const ONE_EACH = [
+  'CLOTHES',
+  'ACCESSORY',
+  'FRUIT',
+  'SEVERAL',
+  'bike',
+  'bicycle',
+  'scooter',
+  'nap',
+  'umbrella',
+  'POCKET_THING',
+  'lollipop',
+  'spoon',
+  'straw',
+  '-ball',
+];
 /** After a preposition, anything else is part of the scene and so already known: "in the kitchen". */
 const NEW_TO_THE_SCENE = [
   'LIVING',
@@ -31,17 +47,21 @@ const NEW_TO_THE_SCENE = [
   'branch',
 ];
 
-function subjectForms(noun: Noun, { level }: Draft): NounForm[] {
+function subjectForms(noun: Noun, { level, use }: Draft): NounForm[] {
+  if (isA(noun, 'RELATION')) return [THE_MANY];
   if (!selects(COME_IN_NUMBERS, noun)) return level === 1 ? [THE, A] : [THE];
   if (level === 1) return [THE, A, THE_MANY];
+  if (use.objects) return isA(noun, 'LIVING') ? [THE, THE, THE, THE, A, THE_MANY] : [THE];
   return selects(['LIVING', 'VEHICLE'], noun) ? [THE, THE, THE, A, THE_MANY, THE_MANY] : [THE, THE, THE_MANY];
 }
 
-function objectForms(noun: Noun, { verb }: Draft, doers: GrammaticalNumber): NounForm[] {
-  if (isIn('attitude', verb)) return selects(['SEVERAL', 'FRUIT', 'ANIMAL'], noun) ? [THE, MANY] : [THE];
+function objectForms(noun: Noun, { verb, plan }: Draft, doers: GrammaticalNumber): NounForm[] {
+  if (isIn('inBulk', verb)) return [MANY];
+  if (isIn('attitude', verb))
+    return plan.tense !== 'future' && selects(['SEVERAL', 'FRUIT', 'ANIMAL'], noun) ? [THE, MANY] : [THE];
   const isNew = isIn('bringsNew', verb);
-  if (doers === 'pl' && selects(ONE_EACH, noun)) return isNew ? [MANY] : [THE_MANY, MANY];
-  if (isA(noun, 'UNKNOWN')) return [A];
+  if (doers === 'pl' && selects(ONE_EACH, noun)) return isNew ? [MANY] : [THE_MANY];
+  if (selects(UNKNOWN, noun)) return [A];
   const one = isNew ? [A, A] : isIn('takesKnown', verb) || isA(noun, 'HUMAN') ? [THE, THE] : [THE, A];
   return isA(noun, 'SEVERAL') ? [...one, isNew ? MANY : THE_MANY] : one;
 }
@@ -50,7 +70,8 @@ function formsAfter(noun: Noun, { after, on }: Exclude<Role, string>, { verb }: 
   if (wordFor('preposition', after).needsPlural) return [THE_MANY];
   const isTopic = after === 'about' || verb.lemma === 'believe';
   if (isTopic && selects(['LIVING', 'planet', 'volcano'], noun)) return on === 'noun' ? [A, MANY] : [MANY];
-  if (isA(noun, 'UNKNOWN') || (on === 'verb' && isIn('bringsNew', verb) && !verb.transitive)) return [A];
+  if (after === 'of' && selects(['SEVERAL', '-FLOWER'], noun)) return [MANY];
+  if (selects(UNKNOWN, noun) || (on === 'verb' && isIn('bringsNew', verb) && !verb.transitive)) return [A];
   if (!selects(NEW_TO_THE_SCENE, noun)) return [THE];
   if (on === 'noun') return after === 'of' ? [A] : [THE];
   return after === 'with' && !isA(noun, 'LIVING') ? [A] : [THE, THE, A];

@@ -16,9 +16,15 @@ export function tellsWhere({ place, lemma }: Preposition): boolean {
 }
 
 function mayHang(preposition: Preposition, noun: Noun, role: Role, { verb, use }: Draft): boolean {
-  // The cat on the bed can yawn, but it cannot climb a tree.
-  if (role === 'subject') return !tellsWhere(preposition) || !isA(noun, 'LIVING') || isIn('onTheSpot', verb);
+  if (role === 'subject') {
+    // The cat on the bed can yawn, but it cannot climb a tree.
+    if (tellsWhere(preposition)) return isIn('onTheSpot', verb);
+    // Telling people apart by a hat or a home town suits a meeting, not a chore.
+    return !isA(noun, 'LIVING') || isIn('social', verb);
+  }
   if (use.phrases?.[preposition.lemma]) return false;
+  // A box of crayons can be carried, but it has no room for anything to go into it.
+  if (role !== 'object' && isA(noun, 'CONTAINER')) return false;
   // "Saw the cat on the bed" has two trees. Liking happens nowhere, so "likes the cat on the bed" has one.
   return BINDING.includes(preposition.lemma) || (role === 'object' && isIn('attitude', verb));
 }

@@ -3,6 +3,7 @@ import { pickAdverb } from '@/grammar/generator/adverbs';
 import { couldHangOn, tellsWhere } from '@/grammar/generator/attachment';
 import type { Draft } from '@/grammar/generator/draft';
 import { buildNounPhrase, buildPhrase } from '@/grammar/generator/noun-phrase';
+import { isIn } from '@/grammar/generator/sense';
 import { wordFor } from '@/grammar/lexicon';
 import { nounOf, numberOf, prepositionOf } from '@/grammar/phrases';
 import { pick } from '@/grammar/random';
@@ -28,20 +29,25 @@ export function buildClause(draft: Draft): TreeNode | undefined {
 
   // A second place would fight the subject's, and a phrase after the object's own could hang on either.
   const hasRoom = !isSubjectPlaced && host !== 'object';
-  const wantsPhrase = use.alwaysPhrase || plan.wants.has('verbPhrasePP') || host === 'phrase';
+  // "The dog will be barking" leaves the listener waiting, as "The boy goes" does.
+  const isLookingAhead = plan.tense === 'future' && plan.wants.has('progressive');
+  const needsMore = !use.objects && (isLookingAhead || isIn('unfinishedAlone', verb));
+  const wantsPhrase = use.alwaysPhrase || needsMore || plan.wants.has('verbPhrasePP') || host === 'phrase';
   const onVerb = hasRoom && wantsPhrase ? buildVerbsPhrase(draft, nounOf(object), doers, host === 'phrase') : undefined;
 
-  const needsAdverb = use.alwaysPhrase && !use.phrases;
+  if (use.alwaysPhrase && !onVerb) return undefined;
+
+  const needsAdverb = needsMore && !onVerb;
   const surroundings = { hasObject: Boolean(object), hasPhrase: Boolean(onVerb), isSubjectPlaced };
   const adverb = needsAdverb || plan.wants.has('adverb') ? pickAdverb(draft, surroundings) : undefined;
-  if (use.alwaysPhrase && !(needsAdverb ? adverb : onVerb)) return undefined;
+  if (needsAdverb && !adverb) return undefined;
 
   const predicate = [slotWith(verb), object, onVerb, adverb && slotWith(adverb)].filter((node) => node !== undefined);
   return phrase('S', [subject, phrase('VP', predicate)]);
 }
 
 function hostsIn({ use }: Draft): Host[] {
-  if (use.objects) return ['subject', 'object', 'object', 'object'];
+  if (use.objects) return ['subject', 'object'];
   return use.phrases ? ['subject', 'subject', 'phrase'] : ['subject'];
 }
 

@@ -2,7 +2,14 @@ import type { Level } from '@/grammar/entries';
 import { buildClause } from '@/grammar/generator/clause';
 import { pickFocus, planSentence, type Plan } from '@/grammar/generator/plan';
 import { isFitForChallenge } from '@/grammar/generator/screening';
-import { choicesAmong, hasRoomFor, pickChoice, someChoices, type VerbChoice } from '@/grammar/generator/verb-choice';
+import {
+  choicesAmong,
+  hasRoomFor,
+  isPassedOver,
+  pickChoice,
+  someChoices,
+  type VerbChoice,
+} from '@/grammar/generator/verb-choice';
 import type { Structure } from '@/grammar/levels';
 import { findWordIn, wordsAt } from '@/grammar/lexicon';
 import { nounOf } from '@/grammar/phrases';
@@ -17,7 +24,7 @@ const TRIES_PER_WISH = 40;
 /** Only a lexicon that has lost its words gets this far. */
 const MOST_TRIES = 5000;
 /** Most verbs suit people, so only this share of the sentences about them is kept. */
-const PEOPLE_KEPT: Record<Level, number> = { 1: 0.4, 2: 0.6, 3: 0.6, 4: 0.7 };
+const PEOPLE_KEPT: Record<Level, number> = { 1: 0.35, 2: 0.5, 3: 0.55, 4: 0.65 };
 
 export function generateSentence(level: Level, random: Random, wish: Wish = {}): TreeSentence {
   const sentence = withWishedWords(level, random, wish) ?? withAnyWords(level, random, wish.structure);
@@ -30,7 +37,9 @@ function withAnyWords(level: Level, random: Random, structure?: Structure): Tree
   const focus = pickFocus(level, random, structure);
   for (let tries = 0; tries < MOST_TRIES; tries++) {
     const plan = planSentence(level, random, focus);
-    const sentence = tryOnce(level, random, plan, someChoices(level, random));
+    const choice = pickChoice(someChoices(level, random), level, random, plan);
+    if (!choice || isPassedOver(choice, level, random)) continue;
+    const sentence = tryOnce(level, random, plan, choice);
     if (sentence && (!isAboutPeople(sentence.tree) || chance(random, PEOPLE_KEPT[level]))) return sentence;
   }
   return undefined;
@@ -46,7 +55,8 @@ function withWishedWords(level: Level, random: Random, wish: Wish): TreeSentence
   const tryWith = (choices: VerbChoice[], wishedNoun?: string): TreeSentence | undefined => {
     for (let tries = 0; tries < TRIES_PER_WISH && choices.length > 0; tries++) {
       const plan = planSentence(level, random, pickFocus(level, random, wish.structure));
-      const sentence = tryOnce(level, random, plan, choices, wishedNoun);
+      const choice = pickChoice(choices, level, random, plan);
+      const sentence = choice && tryOnce(level, random, plan, choice, wishedNoun);
       if (sentence && (!wishedNoun || nodesOf(sentence.tree).some(({ lexId }) => lexId === wishedNoun)))
         return sentence;
     }
@@ -63,11 +73,10 @@ function tryOnce(
   level: Level,
   random: Random,
   plan: Plan,
-  choices: VerbChoice[],
+  choice: VerbChoice,
   wishedNoun?: string,
 ): TreeSentence | undefined {
-  const choice = pickChoice(choices, level, random, plan);
-  const tree = choice && buildClause({ level, random, plan, ...choice, wishedNoun, used: new Set() });
+  const tree = buildClause({ level, random, plan, ...choice, wishedNoun, used: new Set() });
   if (!tree) return undefined;
   const sentence = { tree: withIds(tree), tense: plan.tense, progressive: plan.wants.has('progressive') };
   return isFitForChallenge(sentence, level, plan.focus) ? sentence : undefined;

@@ -4,6 +4,7 @@ import { pickForm } from '@/grammar/generator/articles';
 import { linksFor, type Link } from '@/grammar/generator/attachment';
 import type { Draft, Role } from '@/grammar/generator/draft';
 import { pickPronoun } from '@/grammar/generator/pronouns';
+import { isIn } from '@/grammar/generator/sense';
 import { levelWeight, pickNoun } from '@/grammar/generator/word-choice';
 import { wordFor } from '@/grammar/lexicon';
 import { chance, pickWeighted } from '@/grammar/random';
@@ -47,10 +48,15 @@ export function buildNounPhrase(draft: Draft, order: NounPhraseOrder): TreeNode 
 
   const form = pickForm(draft, noun, role, doers);
   const adjectiveShare = ADJECTIVE_SHARE[typeof role === 'string' ? 'main' : 'afterPreposition'];
-  const adjectives = plan.wants.has('adjective') && chance(random, adjectiveShare) ? pickAdjectives(draft, noun) : [];
+  // A trait tells why someone acts. On a bystander it has no point: "raced the thirsty student".
+  const isBystander = role !== 'subject' && isA(noun, 'PERSON');
+  const adjectives =
+    plan.wants.has('adjective') && !isBystander && chance(random, adjectiveShare) ? pickAdjectives(draft, noun) : [];
   const link = withPhrase && pickWeighted(random, linksFor(draft, noun, role), (each) => linkWeight(each, draft));
   const hanging = link && buildPhrase(draft, link.preposition, { selection: link.objects, on: 'noun' });
   if (withPhrase && !hanging) return undefined;
+  // "The boys with the hat" would have to share it.
+  if (link && link.preposition.lemma === 'with' && form.number === 'pl') return undefined;
 
   // A phrase that picks its noun out makes it a known one: "the cat on the bed".
   const isPickedOut = link && (role === 'subject' || link.preposition.place);
@@ -73,8 +79,8 @@ export function buildPhrase(
 }
 
 /** A knight or a skier may smile, but does not go shopping for socks. */
-function isPlainDeed({ use, plan }: Draft, role: Role): boolean {
-  return role === 'subject' && !use.objects && !use.alwaysPhrase && !plan.wants.has('verbPhrasePP');
+function isPlainDeed({ verb, use, plan }: Draft, role: Role): boolean {
+  return role === 'subject' && isIn('plain', verb) && !use.objects && !plan.wants.has('verbPhrasePP');
 }
 
 function linkWeight({ preposition }: Link, { level }: Draft): number {

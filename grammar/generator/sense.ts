@@ -5,6 +5,7 @@ import type { Token } from '@/grammar/wording';
 
 export type VerbGroup = keyof typeof sense.verbs;
 
+const STEM_LENGTH = 3;
 const TOPICS: string[][] = Object.values(sense.topics);
 
 export function isIn(group: VerbGroup, verb: Verb): boolean {
@@ -21,4 +22,12 @@ export function repeatsATopic(tokens: Token[]): boolean {
     const onTopic = words.filter(({ lemma, reason }) => reason !== 'helper' && topic.includes(lemma));
     return onTopic.length > 1 && onTopic.some(({ category }) => category === 'adjective');
   });
+}
+
+/** "The composer composes", "tasted the tasty soup". */
+export function repeatsAStem(tokens: Token[]): boolean {
+  const stems = tokens
+    .filter(({ category, reason }) => reason !== 'helper' && category !== 'article' && category !== 'preposition')
+    .map(({ lemma }) => lemma.slice(0, STEM_LENGTH));
+  return new Set(stems).size < stems.length;
 }

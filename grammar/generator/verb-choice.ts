@@ -1,10 +1,10 @@
-import type { Level, Noun, Verb, VerbUse } from '@/grammar/entries';
+import type { Level, Noun, Selection, Verb, VerbUse } from '@/grammar/entries';
 import type { Plan } from '@/grammar/generator/plan';
 import { isIn } from '@/grammar/generator/sense';
-import { levelWeight } from '@/grammar/generator/word-choice';
+import { levelWeight, wordsIn } from '@/grammar/generator/word-choice';
 import { allows, type Structure } from '@/grammar/levels';
 import { wordsAt } from '@/grammar/lexicon';
-import { pick, pickWeighted, type Random } from '@/grammar/random';
+import { chance, pick, pickWeighted, type Random } from '@/grammar/random';
 import { selects } from '@/grammar/selection';
 
 export type VerbChoice = { verb: Verb; use: VerbUse };
@@ -13,6 +13,9 @@ export type VerbChoice = { verb: Verb; use: VerbUse };
 const HANDFUL = 8;
 /** How much likelier a use is when it has an object just as the plan does. */
 const MATCH_WEIGHT = 4;
+const AMPLE_VARIETY = 50;
+/** Longer sentences vary by their other words. */
+const LEAST_KEPT: Record<Level, number> = { 1: 0.03, 2: 0.1, 3: 0.3, 4: 0.4 };
 
 function takesTense(verb: Verb, { tense, wants }: Plan): boolean {
   if (tense === 'future' && isIn('unplanned', verb)) return false;
@@ -22,7 +25,7 @@ function takesTense(verb: Verb, { tense, wants }: Plan): boolean {
 
 function isOffered(use: VerbUse, level: Level): boolean {
   if (use.objects && !allows(level, 'object')) return false;
-  return !use.alwaysPhrase || allows(level, use.phrases ? 'verbPhrasePP' : 'adverb');
+  return !use.alwaysPhrase || allows(level, 'verbPhrasePP');
 }
 
 function canShow(use: VerbUse, focus: Structure): boolean {
@@ -41,6 +44,13 @@ export function choicesAmong(verbs: Verb[], level: Level): VerbChoice[] {
 export function someChoices(level: Level, random: Random): VerbChoice[] {
   const verbs = Array.from({ length: HANDFUL }, () => pick(random, wordsAt('verb', level)));
   return choicesAmong(verbs, level);
+}
+
+/** Only cows moo, so a use with few nouns is often passed over, or its few sentences would keep coming back. */
+export function isPassedOver({ use }: VerbChoice, level: Level, random: Random): boolean {
+  const count = (nouns: Selection): number => wordsIn('noun', nouns, level).length;
+  const variety = count(use.subjects) * (use.objects ? count(use.objects) : 1);
+  return !chance(random, LEAST_KEPT[level] + variety / AMPLE_VARIETY);
 }
 
 export function hasRoomFor({ use }: VerbChoice, noun: Noun): boolean {

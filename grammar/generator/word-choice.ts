@@ -37,7 +37,7 @@ export function pickNoun(draft: Draft, selection: Selection, suits: (noun: Noun)
     (noun) => !used.has(noun.id) && isUsable(noun, selection) && suits(noun),
   );
   const weightOf = (noun: Noun): number =>
-    levelWeight(noun, level) *
+    (noun.kind === 'proper' ? 1 : levelWeight(noun, level)) *
     typicality(noun, selection) *
     (isA(noun, 'HUMAN') && !isA(noun, 'CHILD') ? GROWN_UP_WEIGHT : 1);
   const noun: Noun | undefined = nouns.find(({ id }) => id === wishedNoun) ?? pickWeighted(random, nouns, weightOf);

@@ -1,0 +1,155 @@
+import type { Level } from '@/grammar/entries';
+import { generateSentence, type Wish } from '@/grammar/generator/generate';
+import { LEVEL_TABLE, LEVELS, LIMITS } from '@/grammar/levels';
+import { findWord, findWordIn } from '@/grammar/lexicon';
+import { nounOf, numberOf, prepositionOf } from '@/grammar/phrases';
+import { judge } from '@/grammar/rules/judge';
+import { seededRandom } from '@/grammar/seeded-random';
+import { isA } from '@/grammar/selection';
+import { levelOf, structuresOf } from '@/grammar/structures';
+import { taggedWords } from '@/grammar/tagging';
+import { childOf, filledChildren, nodesOf, type TreeNode, type TreeSentence } from '@/grammar/tree';
+import { wordSentence } from '@/grammar/wording';
+
+function sample(level: Level, count: number, wish?: Wish, seed = 11): TreeSentence[] {
+  const random = seededRandom(seed);
+  return Array.from({ length: count }, () => generateSentence(level, random, wish));
+}
+
+type Test = (sentence: TreeSentence) => boolean;
+
+const textOf = (sentence: TreeSentence): string => wordSentence(sentence).text;
+const failing = (sentences: TreeSentence[], test: Test): string[] =>
+  sentences.filter((each) => !test(each)).map(textOf);
+const shareOf = <T>(items: T[], test: (item: T) => boolean): number => items.filter(test).length / items.length;
+const nodesIn = ({ tree }: TreeSentence, type: TreeNode['type']): TreeNode[] =>
+  nodesOf(tree).filter((node) => node.type === type);
+const holds = ({ tree }: TreeSentence, id: string): boolean => nodesOf(tree).some(({ lexId }) => lexId === id);
+
+describe.each(LEVELS)('at Level %i', (level) => {
+  const sentences = sample(level, 600);
+  const { adds, mostScored } = LEVEL_TABLE[level];
+
+  it('gives the same sentences for a seed, and others for another', () => {
+    expect(sample(level, 20)).toEqual(sentences.slice(0, 20));
+    expect(sample(level, 20, {}, 12)).not.toEqual(sentences.slice(0, 20));
+  });
+
+  it('gives only what Create would save with no tip', () => {
+    expect(failing(sentences, (each) => Object.values(judge(each)).flat().length === 0)).toEqual([]);
+  });
+
+  it('stays within the level, uses a structure that it adds, and holds a noun', () => {
+    const isOfLevel: Test = (each) =>
+      levelOf(each) === level && structuresOf(each).has('noun') && adds.some((added) => structuresOf(each).has(added));
+    expect(failing(sentences, isOfLevel)).toEqual([]);
+  });
+
+  it('keeps to the limits on scored words', () => {
+    const counts = sentences.map((each) => taggedWords(each).filter(({ scored }) => scored).length);
+    expect(Math.min(...counts)).toBeGreaterThanOrEqual(LIMITS.leastScored);
+    expect(Math.max(...counts)).toBe(mostScored);
+  });
+
+  it("draws a good share of its nouns, verbs and adjectives from the level's own words", () => {
+    const slots = sentences.flatMap((each) => (['N', 'V', 'Adj'] as const).flatMap((type) => nodesIn(each, type)));
+    expect(shareOf(slots, ({ lexId }) => findWord(lexId)?.minLevel === level)).toBeGreaterThan(0.18);
+  });
+
+  it('seldom repeats itself', () => {
+    expect(new Set(sentences.map(textOf)).size).toBeGreaterThan(sentences.length * 0.9);
+  });
+
+  it('uses no noun twice in a sentence', () => {
+    const isVaried: Test = (each) =>
+      new Set(nodesIn(each, 'N').map(({ lexId }) => lexId)).size === nodesIn(each, 'N').length;
+    expect(failing(sentences, isVaried)).toEqual([]);
+  });
+
+  it('gives every mass noun "the"', () => {
+    const hasThe = (node: TreeNode): boolean =>
+      nounOf(node)?.kind !== 'mass' || childOf(node, 'Det')?.lexId === 'article-the';
+    expect(failing(sentences, (each) => nodesIn(each, 'NP').every(hasThe))).toEqual([]);
+  });
+
+  it.each(adds.filter((structure) => structure !== 'pronoun'))('shows %s when asked to', (structure) => {
+    expect(failing(sample(level, 60, { structure }), (each) => structuresOf(each).has(structure))).toEqual([]);
+  });
+});
+
+describe('Level 1', () => {
+  const subjects = sample(1, 600).map(({ tree }) => tree.children[0]);
+
+  it('varies number and article', () => {
+    expect(shareOf(subjects, (subject) => numberOf(subject) === 'pl')).toBeGreaterThan(0.2);
+    expect(shareOf(subjects, (subject) => childOf(subject, 'Det')?.lexId === 'article-a')).toBeGreaterThan(0.2);
+  });
+
+  it('is not mostly about people', () => {
+    expect(shareOf(subjects, (subject) => isA(nounOf(subject), 'HUMAN'))).toBeLessThan(0.5);
+  });
+});
+
+describe('Level 2', () => {
+  const sentences = sample(2, 1500);
+
+  it('brings in names, and pronouns as subjects and objects', () => {
+    const isPronoun = (node?: TreeNode): boolean => childOf(node, 'Pron') !== undefined;
+    expect(sentences.some(({ tree }) => nounOf(tree.children[0])?.kind === 'proper')).toBe(true);
+    expect(sentences.some(({ tree }) => isPronoun(tree.children[0]))).toBe(true);
+    expect(sentences.some(({ tree }) => isPronoun(childOf(tree.children[1], 'NP')))).toBe(true);
+  });
+
+  it('never pairs two adjectives of one kind', () => {
+    const pairs = sentences
+      .flatMap((each) => nodesIn(each, 'NP'))
+      .map((node) => filledChildren(node, 'Adj').map(({ lexId }) => findWordIn('adjective', lexId)?.order))
+      .filter((orders) => orders.length === 2);
+    expect(pairs.length).toBeGreaterThan(10);
+    expect(pairs.filter(([first, second]) => first === second)).toEqual([]);
+  });
+});
+
+describe('prepositional phrases', () => {
+  const sentences = sample(3, 1000);
+  const inner = (outer: TreeNode): TreeNode[] => nodesOf(outer).filter((node) => node !== outer && node.type === 'PP');
+
+  it('nest one deep at most, and only where the inner one can hang nowhere else', () => {
+    const nested = sentences.flatMap((each) => nodesIn(each, 'PP')).flatMap(inner);
+    expect(new Set(nested.map((node) => prepositionOf(node)?.lemma))).toEqual(new Set(['of', 'about']));
+    expect(nested.flatMap(inner)).toEqual([]);
+  });
+});
+
+describe('a wish', () => {
+  it('brings back a noun, a verb, or both', () => {
+    expect(failing(sample(1, 30, { noun: 'noun-owl' }), (each) => holds(each, 'noun-owl'))).toEqual([]);
+    expect(failing(sample(3, 30, { verb: 'verb-carry' }), (each) => holds(each, 'verb-carry'))).toEqual([]);
+    const both = sample(2, 30, { noun: 'noun-kite', verb: 'verb-fly' });
+    expect(failing(both, (each) => holds(each, 'noun-kite') && holds(each, 'verb-fly'))).toEqual([]);
+  });
+
+  it('gives up a word before it gives up sense, the level or the structure', () => {
+    expect(
+      failing(sample(1, 20, { noun: 'noun-sandwich', verb: 'verb-sing' }), (each) => !holds(each, 'noun-sandwich')),
+    ).toEqual([]);
+    expect(failing(sample(1, 20, { noun: 'noun-gazelle', verb: 'verb-soar' }), (each) => levelOf(each) === 1)).toEqual(
+      [],
+    );
+    const progressive = sample(4, 20, { structure: 'progressive', verb: 'verb-know' });
+    expect(failing(progressive, (each) => each.progressive && !holds(each, 'verb-know'))).toEqual([]);
+  });
+
+  it('is set aside when the level cannot show it or the word is unknown', () => {
+    for (const wish of [{ structure: 'pronoun' }, { structure: 'adverb' }, { noun: 'noun-nothing-at-all' }] as const) {
+      expect(failing(sample(1, 10, wish), (each) => taggedWords(each).length === 3)).toEqual([]);
+    }
+  });
+
+  it("for an earlier level's structure still gets one of this level's", () => {
+    const sentences = sample(4, 30, { structure: 'pronoun' });
+    const hasBoth: Test = (each) =>
+      structuresOf(each).has('pronoun') && (each.progressive || structuresOf(each).has('adverb'));
+    expect(failing(sentences, hasBoth)).toEqual([]);
+  });
+});
