@@ -4,7 +4,7 @@ import { typicality, wordsIn } from '@/grammar/generator/word-choice';
 import { pickWeighted } from '@/grammar/random';
 import { selects } from '@/grammar/selection';
 
-export type Surroundings = { hasObject: boolean; hasPhrase: boolean; isSubjectPlaced: boolean };
+export type Surroundings = { hasObject: boolean; preposition?: string; isSubjectPlaced: boolean };
 
 /** The verb forms that each adverb sounds natural with, which are fewer than Save allows. */
 const NATURAL_FORMS: [Selection, string[]][] = [
@@ -44,15 +44,18 @@ const CLINGS_TO_VERB = [
   'sweetly',
   'deeply',
 ];
+const TELL_WHEN = ['before', 'during', 'after', 'until'];
 const TIME = ['WHEN', 'HOW_OFTEN', 'early', 'late'];
 
-function fits(adverb: Adverb, { plan }: Draft, { hasObject, hasPhrase, isSubjectPlaced }: Surroundings): boolean {
+function fits(adverb: Adverb, { plan }: Draft, { hasObject, preposition, isSubjectPlaced }: Surroundings): boolean {
+  const hasPhrase = preposition !== undefined;
   const form = plan.tense + (plan.wants.has('progressive') ? '+ing' : '');
   const [, forms] = NATURAL_FORMS.find(([adverbs]) => selects(adverbs, adverb)) ?? [];
   if (forms && !forms.includes(form)) return false;
   // Nobody eats one apple often.
   if (hasObject && selects(HABIT, adverb)) return false;
   if (hasPhrase && selects(CLINGS_TO_VERB, adverb)) return false;
+  if (hasPhrase && TELL_WHEN.includes(preposition) && selects(['WHEN'], adverb)) return false;
   if (adverb.place) return !hasPhrase && !isSubjectPlaced;
   // So far from its verb, or after "will be", only a time still sounds natural.
   return !((hasObject && hasPhrase) || form === 'future+ing') || selects(TIME, adverb);

@@ -57,6 +57,7 @@ function subjectForms(noun: Noun, { level, use }: Draft): NounForm[] {
 
 function objectForms(noun: Noun, { verb, plan }: Draft, doers: GrammaticalNumber): NounForm[] {
   if (isIn('inBulk', verb)) return [MANY];
+  if (doers === 'pl' && isIn('oneAtATime', verb)) return [THE_MANY];
   if (isIn('attitude', verb))
     return plan.tense !== 'future' && selects(['SEVERAL', 'FRUIT', 'ANIMAL'], noun) ? [THE, MANY] : [THE];
   const isNew = isIn('bringsNew', verb);
@@ -66,12 +67,13 @@ function objectForms(noun: Noun, { verb, plan }: Draft, doers: GrammaticalNumber
   return isA(noun, 'SEVERAL') ? [...one, isNew ? MANY : THE_MANY] : one;
 }
 
-function formsAfter(noun: Noun, { after, on }: Exclude<Role, string>, { verb }: Draft): NounForm[] {
+function formsAfter(noun: Noun, { after, on }: Exclude<Role, string>, { verb, use }: Draft): NounForm[] {
   if (wordFor('preposition', after).needsPlural) return [THE_MANY];
   const isTopic = after === 'about' || verb.lemma === 'believe';
-  if (isTopic && selects(['LIVING', 'planet', 'volcano'], noun)) return on === 'noun' ? [A, MANY] : [MANY];
+  if (isTopic && selects(['LIVING', 'planet', 'volcano'], noun))
+    return on === 'noun' && !isA(noun, 'PET') ? [A, MANY] : [MANY];
   if (after === 'of' && selects(['SEVERAL', '-FLOWER'], noun)) return [MANY];
-  if (selects(UNKNOWN, noun) || (on === 'verb' && isIn('bringsNew', verb) && !verb.transitive)) return [A];
+  if (selects(UNKNOWN, noun) || (on === 'verb' && isIn('bringsNew', verb) && !use.objects)) return [A];
   if (!selects(NEW_TO_THE_SCENE, noun)) return [THE];
   if (on === 'noun') return after === 'of' ? [A] : [THE];
   return after === 'with' && !isA(noun, 'LIVING') ? [A] : [THE, THE, A];

@@ -2,6 +2,7 @@
 import type { Noun, Preposition, Selection } from '@/grammar/entries';
 import type { Draft, Role } from '@/grammar/generator/draft';
 import { isIn } from '@/grammar/generator/sense';
+import { TOP_LEVEL } from '@/grammar/levels';
 import { wordsAt } from '@/grammar/lexicon';
 import { isA, selects } from '@/grammar/selection';
 
@@ -15,10 +16,10 @@ export function tellsWhere({ place, lemma }: Preposition): boolean {
   return place === true && lemma !== 'from';
 }
 
-function mayHang(preposition: Preposition, noun: Noun, role: Role, { verb, use }: Draft): boolean {
+function mayHang(preposition: Preposition, noun: Noun, role: Role, { verb, use, plan }: Draft): boolean {
   if (role === 'subject') {
     // The cat on the bed can yawn, but it cannot climb a tree.
-    if (tellsWhere(preposition)) return isIn('onTheSpot', verb);
+    if (tellsWhere(preposition)) return isIn('onTheSpot', verb) && (!use.objects || isIn('plain', verb));
     // Telling people apart by a hat or a home town suits a meeting, not a chore.
     return !isA(noun, 'LIVING') || isIn('social', verb);
   }
@@ -26,16 +27,29 @@ function mayHang(preposition: Preposition, noun: Noun, role: Role, { verb, use }
   // A box of crayons can be carried, but it has no room for anything to go into it.
   if (role !== 'object' && isA(noun, 'CONTAINER')) return false;
   // "Saw the cat on the bed" has two trees. Liking happens nowhere, so "likes the cat on the bed" has one.
-  return BINDING.includes(preposition.lemma) || (role === 'object' && isIn('attitude', verb));
+  return (
+    BINDING.includes(preposition.lemma) || (role === 'object' && plan.tense !== 'future' && isIn('attitude', verb))
+  );
+}
+
+const linksByNoun = new Map<Noun, Link[]>();
+
+function allLinksOf(noun: Noun): Link[] {
+  let links = linksByNoun.get(noun);
+  if (!links) {
+    links = wordsAt('preposition', TOP_LEVEL).flatMap((preposition) =>
+      preposition.pairs.filter(({ nouns }) => selects(nouns, noun)).map(({ objects }) => ({ preposition, objects })),
+    );
+    linksByNoun.set(noun, links);
+  }
+  return links;
 }
 
 export function linksFor(draft: Draft, noun: Noun, role: Role): Link[] {
   if (noun.kind === 'proper' || (typeof role === 'object' && role.on === 'noun')) return [];
-  return wordsAt('preposition', draft.level)
-    .filter((preposition) => mayHang(preposition, noun, role, draft))
-    .flatMap((preposition) =>
-      preposition.pairs.filter(({ nouns }) => selects(nouns, noun)).map(({ objects }) => ({ preposition, objects })),
-    );
+  return allLinksOf(noun).filter(
+    ({ preposition }) => preposition.minLevel <= draft.level && mayHang(preposition, noun, role, draft),
+  );
 }
 
 /** Whether a verb's phrase could be read as the object's: "fed the duck in the pond". */

@@ -7,6 +7,7 @@ import { isIn } from '@/grammar/generator/sense';
 import { wordFor } from '@/grammar/lexicon';
 import { nounOf, numberOf, prepositionOf } from '@/grammar/phrases';
 import { pick } from '@/grammar/random';
+import { isA } from '@/grammar/selection';
 import { childOf, phrase, slotWith, type TreeNode } from '@/grammar/tree';
 
 type Host = 'subject' | 'object' | 'phrase';
@@ -18,6 +19,9 @@ export function buildClause(draft: Draft): TreeNode | undefined {
 
   const subject = buildNounPhrase(draft, { selection: use.subjects, role: 'subject', withPhrase: host === 'subject' });
   if (!subject) return undefined;
+  // The future progressive tells of a plan, and only people make plans.
+  const isLookingAhead = plan.tense === 'future' && plan.wants.has('progressive');
+  if (isLookingAhead && nounOf(subject) && !isA(nounOf(subject), 'HUMAN')) return undefined;
   const doers = numberOf(subject);
   const onSubject = prepositionOf(childOf(subject, 'PP'));
   const isSubjectPlaced = onSubject !== undefined && tellsWhere(onSubject);
@@ -29,8 +33,7 @@ export function buildClause(draft: Draft): TreeNode | undefined {
 
   // A second place would fight the subject's, and a phrase after the object's own could hang on either.
   const hasRoom = !isSubjectPlaced && host !== 'object';
-  // "The dog will be barking" leaves the listener waiting, as "The boy goes" does.
-  const isLookingAhead = plan.tense === 'future' && plan.wants.has('progressive');
+  // "The girl will be singing" leaves the listener waiting, as "The boy goes" does.
   const needsMore = !use.objects && (isLookingAhead || isIn('unfinishedAlone', verb));
   const wantsPhrase = use.alwaysPhrase || needsMore || plan.wants.has('verbPhrasePP') || host === 'phrase';
   const onVerb = hasRoom && wantsPhrase ? buildVerbsPhrase(draft, nounOf(object), doers, host === 'phrase') : undefined;
@@ -38,7 +41,7 @@ export function buildClause(draft: Draft): TreeNode | undefined {
   if (use.alwaysPhrase && !onVerb) return undefined;
 
   const needsAdverb = needsMore && !onVerb;
-  const surroundings = { hasObject: Boolean(object), hasPhrase: Boolean(onVerb), isSubjectPlaced };
+  const surroundings = { hasObject: Boolean(object), preposition: prepositionOf(onVerb)?.lemma, isSubjectPlaced };
   const adverb = needsAdverb || plan.wants.has('adverb') ? pickAdverb(draft, surroundings) : undefined;
   if (needsAdverb && !adverb) return undefined;
 

@@ -48,10 +48,10 @@ export function buildNounPhrase(draft: Draft, order: NounPhraseOrder): TreeNode 
 
   const form = pickForm(draft, noun, role, doers);
   const adjectiveShare = ADJECTIVE_SHARE[typeof role === 'string' ? 'main' : 'afterPreposition'];
-  // A trait tells why someone acts. On a bystander it has no point: "raced the thirsty student".
-  const isBystander = role !== 'subject' && isA(noun, 'PERSON');
+  // A trait tells why someone acts. It has no point on a bystander ("raced the thirsty student") or in a mishap.
+  const isIdle = role === 'subject' ? isA(noun, 'LIVING') && isIn('involuntary', draft.verb) : isA(noun, 'PERSON');
   const adjectives =
-    plan.wants.has('adjective') && !isBystander && chance(random, adjectiveShare) ? pickAdjectives(draft, noun) : [];
+    plan.wants.has('adjective') && !isIdle && chance(random, adjectiveShare) ? pickAdjectives(draft, noun) : [];
   const link = withPhrase && pickWeighted(random, linksFor(draft, noun, role), (each) => linkWeight(each, draft));
   const hanging = link && buildPhrase(draft, link.preposition, { selection: link.objects, on: 'noun' });
   if (withPhrase && !hanging) return undefined;
