@@ -1,5 +1,6 @@
 import type { Adverb, Selection } from '@/grammar/entries';
 import type { Draft } from '@/grammar/generator/draft';
+import { isIn } from '@/grammar/generator/sense';
 import { typicality, wordsIn } from '@/grammar/generator/word-choice';
 import { pickWeighted } from '@/grammar/random';
 import { selects } from '@/grammar/selection';
@@ -47,14 +48,18 @@ const CLINGS_TO_VERB = [
 const TELL_WHEN = ['before', 'during', 'after', 'until'];
 const TIME = ['WHEN', 'HOW_OFTEN', 'early', 'late'];
 
-function fits(adverb: Adverb, { plan }: Draft, { hasObject, preposition, isSubjectPlaced }: Surroundings): boolean {
+function fits(
+  adverb: Adverb,
+  { plan, verb }: Draft,
+  { hasObject, preposition, isSubjectPlaced }: Surroundings,
+): boolean {
   const hasPhrase = preposition !== undefined;
   const form = plan.tense + (plan.wants.has('progressive') ? '+ing' : '');
   const [, forms] = NATURAL_FORMS.find(([adverbs]) => selects(adverbs, adverb)) ?? [];
   if (forms && !forms.includes(form)) return false;
   // Nobody eats one apple often.
   if (hasObject && selects(HABIT, adverb)) return false;
-  if (hasPhrase && selects(CLINGS_TO_VERB, adverb)) return false;
+  if (hasPhrase && (selects(CLINGS_TO_VERB, adverb) || isIn('involuntary', verb))) return false;
   if (hasPhrase && TELL_WHEN.includes(preposition) && selects(['WHEN'], adverb)) return false;
   if (adverb.place) return !hasPhrase && !isSubjectPlaced;
   // So far from its verb, or after "will be", only a time still sounds natural.
