@@ -7,6 +7,7 @@ export const colors = {
   paper: '#F0F6FF',
   mist: '#D6E6FF',
   sky: '#5C94FC',
+  paleSky: '#9CC4FF',
   lip: '#3A6BC8',
   mint: '#8AFFA8',
   paleMint: '#DDFFE6',
@@ -36,7 +37,7 @@ export const categoryColors = {
 
 /** Fills for the drawings and the avatars. */
 export const artColors = {
-  daySky: '#9CC4FF',
+  daySky: colors.paleSky,
   meadow: '#6FDB84',
   leaf: '#3DBB61',
   bark: '#A9703F',

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { NewPinForm } from '@/components/adult/new-pin-form';
 import { AppText } from '@/components/ui/app-text';
-import { Mascot } from '@/components/ui/mascot';
+import { Greeting } from '@/components/ui/greeting';
 import { Outdoors } from '@/components/ui/outdoors';
 import { surfaces } from '@/components/ui/surfaces';
 import { APP_NAME } from '@/constants/strings';
@@ -16,12 +16,7 @@ export function PinSetupScreen(): ReactElement {
   return (
     <Outdoors>
       <View style={styles.welcome}>
-        <View style={surfaces.row}>
-          <Mascot mood="waving" size={120} />
-          <AppText role="heading" variant="title">
-            {APP_NAME}
-          </AppText>
-        </View>
+        <Greeting title={APP_NAME} size={112} />
         <View style={[surfaces.card, styles.card]}>
           <NewPinForm onChosen={(pin) => dispatch(setUpPin(pin))} />
           <AppText variant="small" isSoft isCentered>
@@ -34,6 +29,6 @@ export function PinSetupScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  welcome: { alignSelf: 'center', marginVertical: 'auto', maxWidth: measure.dialog, width: '100%' },
+  welcome: { alignSelf: 'center', gap: space.sm, marginVertical: 'auto', maxWidth: measure.dialog, width: '100%' },
   card: { borderWidth: outline.thick, paddingHorizontal: space.xs },
 });

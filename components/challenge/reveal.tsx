@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { CategoryShape } from '@/components/ui/category-shape';
 import { Hearable } from '@/components/ui/hearable';
 import { surfaces } from '@/components/ui/surfaces';
-import { space } from '@/constants/theme';
+import { measure, space } from '@/constants/theme';
 import type { Category } from '@/grammar/entries';
 import { pronounVersion } from '@/grammar/pronoun-version';
 import { wordSentence } from '@/grammar/wording';
@@ -16,11 +16,12 @@ import { explainWord } from '@/learning/explanations';
 import type { Round } from '@/types/challenge';
 
 function Reason({ category, text }: { category: Category; text: string }): ReactElement {
+  const { zoom } = useViewport();
   return (
     <Hearable text={text} style={styles.reason}>
       <View style={surfaces.row}>
         <CategoryShape category={category} size={26} />
-        <AppText>{text}</AppText>
+        <AppText zoom={zoom > 1 ? 1.2 : 1}>{text}</AppText>
       </View>
     </Hearable>
   );
@@ -35,7 +36,12 @@ export function Reveal({ round }: { round: Round }): ReactElement {
   return (
     <View style={[styles.reveal, isBeside && surfaces.row]}>
       <View style={isBeside && surfaces.fill}>
-        <TreePanel sentence={item} hasPictures={isFirstLevel} grows />
+        <TreePanel
+          sentence={item}
+          hasPictures={isFirstLevel}
+          grows
+          columnWidth={isBeside ? measure.wideColumn / 2 : measure.wideColumn}
+        />
       </View>
       <View style={isBeside && surfaces.fill}>
         {withPronoun && <Reason category="pronoun" text={`With a pronoun: ${wordSentence(withPronoun).text}`} />}

@@ -9,7 +9,7 @@ import { DrillFrame } from '@/components/ui/drill-frame';
 import { HearButton } from '@/components/ui/hear-button';
 import { MascotSays } from '@/components/ui/mascot-says';
 import { resultOf } from '@/components/ui/result-mark';
-import { Scene } from '@/components/ui/scene';
+import { SentenceScene } from '@/components/ui/scene';
 import { surfaces } from '@/components/ui/surfaces';
 import { space } from '@/constants/theme';
 import { TAGS, type Tag } from '@/grammar/tagging';
@@ -18,20 +18,25 @@ import { useResultSound, useSay } from '@/hooks/use-sound';
 import { useAppDispatch } from '@/hooks/use-store';
 import { useViewport } from '@/hooks/use-viewport';
 import { challengeLine, checkedTag, nextToTag } from '@/learning/challenge-coach';
-import { treePictures } from '@/learning/pictures';
 import { canCheck, openIndexes, ROUND_LENGTH, sentenceNumber, withTag } from '@/learning/round';
 import { textOf } from '@/learning/scoring';
 import { check, nextSentence, skipCorrection, tagWord } from '@/store/challenge-actions';
 import type { Round } from '@/types/challenge';
+
+const FEW_WORDS = 5;
+const CROWDED_ZOOM = 0.76;
 
 export function TaggingView({ round }: { round: Round }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const say = useSay();
   const cheer = useResultSound();
-  const { isShort } = useViewport();
+  const { isShort, zoom } = useViewport();
   const { item, phase, tags } = round;
   const isRevealed = phase === 'revealed';
+  const hasScene = item.level === 1 && !isRevealed && !isShort;
+  const isCrowded = isShort || item.tokens.length > FEW_WORDS;
+  const hearButton = <HearButton text={textOf(item.tokens)} />;
 
   // A selection belongs to one phase of one sentence; a new phase starts at its first waiting word.
   const moment = `${item.id} ${phase}`;
@@ -55,18 +60,28 @@ export function TaggingView({ round }: { round: Round }): ReactElement {
       title="Challenge"
       step={sentenceNumber(round)}
       stepCount={ROUND_LENGTH}
+      scrollKey={moment}
       isStepDone={phase !== 'tagging'}
       onClose={navigation.goBack}
-      speech={<MascotSays {...challengeLine(round, selected)} size={isShort ? 56 : 80} />}
+      speech={<MascotSays {...challengeLine(round, selected)} size={isShort ? 48 : 72} />}
       canGoOn={isRevealed || canCheck(round)}
       onCheck={isRevealed ? undefined : () => dispatch(check(cheer))}
       onNext={() => dispatch(nextSentence())}
     >
       <View style={[surfaces.paper, styles.sentence]}>
-        {item.level === 1 && !isRevealed && !isShort && (
-          <Scene pictures={[...treePictures(item.tree).values()]} height={96} />
+        {hasScene && (
+          <View style={surfaces.row}>
+            <View style={surfaces.fill}>
+              <SentenceScene tree={item.tree} height={96 * zoom} />
+            </View>
+            {hearButton}
+          </View>
         )}
-        <View role="group" aria-label={`Sentence: ${textOf(item.tokens)}`} style={[surfaces.wrap, styles.chips]}>
+        <View
+          role="group"
+          aria-label={`Sentence: ${textOf(item.tokens)}`}
+          style={[surfaces.wrap, styles.chips, isCrowded && zoom === 1 && styles.prose]}
+        >
           {item.tokens.map((word, index) => {
             const isRight = checkedTag(round, index);
             return (
@@ -77,11 +92,12 @@ export function TaggingView({ round }: { round: Round }): ReactElement {
                 tag={tags[index]}
                 result={isRight === undefined ? undefined : resultOf(isRight)}
                 isSelected={index === selected}
+                zoom={isCrowded ? zoom * CROWDED_ZOOM : zoom}
                 onPress={() => select(index)}
               />
             );
           })}
-          <HearButton text={textOf(item.tokens)} />
+          {!hasScene && !isRevealed && hearButton}
         </View>
       </View>
       {isRevealed ? (
@@ -103,5 +119,6 @@ export function TaggingView({ round }: { round: Round }): ReactElement {
 const styles = StyleSheet.create({
   sentence: { gap: space.md, padding: space.sm, paddingVertical: space.md },
   chips: { alignItems: 'center', rowGap: space.md },
+  prose: { columnGap: 6, justifyContent: 'flex-start', rowGap: space.md },
   skip: { alignSelf: 'center' },
 });

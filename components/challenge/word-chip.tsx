@@ -14,12 +14,15 @@ type Props = {
   tag: Tag | null;
   result: Result | undefined;
   isSelected: boolean;
+  /** Of the word; its tag grows less. */
+  zoom: number;
   onPress: () => void;
 };
 
-export function WordChip({ word, isLast, tag, result, isSelected, onPress }: Props): ReactElement {
+export function WordChip({ word, isLast, tag, result, isSelected, zoom, onPress }: Props): ReactElement {
   const shownTag = word.scored ? tag : word.category;
   const label = [word.text, shownTag ?? 'no tag', word.scored ? result : 'not scored'].filter(Boolean).join(', ');
+  const tagZoom = zoom > 1 ? 1.2 : 1;
   const fill = !word.scored ? colors.grey : result && RESULT_FILLS[result];
   return (
     <Key
@@ -28,13 +31,16 @@ export function WordChip({ word, isLast, tag, result, isSelected, onPress }: Pro
       fill={fill}
       isSelected={isSelected}
       // A wrong chip stays coral while it is the one to correct, and a heavy outline shows that it is selected.
-      faceStyle={[styles.face, isSelected && styles.selected, isSelected && result && { backgroundColor: fill }]}
+      faceStyle={[styles.face, isSelected && styles.selected]}
+      selectedFill={result && fill}
       onPress={onPress}
     >
-      <AppText variant="bigWord">{isLast ? `${word.text}.` : word.text}</AppText>
-      <View style={styles.tag}>
+      <AppText variant="bigWord" zoom={zoom}>
+        {isLast ? `${word.text}.` : word.text}
+      </AppText>
+      <View style={[styles.tag, { height: 20 * TEXT_SCALE * tagZoom }]}>
         {shownTag ? (
-          <CategoryLabel category={shownTag} />
+          <CategoryLabel category={shownTag} zoom={tagZoom} />
         ) : (
           <AppText variant="label" isSoft>
             ?
@@ -47,7 +53,7 @@ export function WordChip({ word, isLast, tag, result, isSelected, onPress }: Pro
 }
 
 const styles = StyleSheet.create({
-  face: { minWidth: 88, paddingBottom: space.xs, paddingHorizontal: space.sm },
+  face: { minWidth: 80, paddingBottom: space.xs, paddingHorizontal: space.sm },
   selected: { borderWidth: 4, paddingBottom: space.xs - 2, paddingHorizontal: space.sm - 2, marginTop: -2 },
-  tag: { height: Math.round(20 * TEXT_SCALE), justifyContent: 'center' },
+  tag: { justifyContent: 'center' },
 });

@@ -54,7 +54,7 @@ function Bench({ workbench }: { workbench: Workbench }): ReactElement {
     say(word.lemma);
     void dispatch(edit({ type: 'place', nodeId, lexId: word.id }));
   }
-  const { carried, finger, ...drag } = useWordDrag((word, point) => place(word, canvas.current?.nodeUnder(point)?.id));
+  const { carried, finger, drag } = useWordDrag((word, point) => place(word, canvas.current?.nodeUnder(point)?.id));
   const select = useCallback((id: string) => void dispatch(selectNode(id)), [dispatch]);
 
   function celebrate(text: string): void {
@@ -66,7 +66,8 @@ function Bench({ workbench }: { workbench: Workbench }): ReactElement {
     <View style={styles.inset}>
       <MascotSays
         {...line}
-        size={isWide && !isShort ? 84 : 48}
+        size={isWide && !isShort ? 72 : 48}
+        isCompact={isWide}
         action={
           fix && (
             <Tool label="Fix it" sign={<Icon name="build" />} fill={colors.mint} onPress={() => dispatch(mend(fix))} />
@@ -129,7 +130,7 @@ const styles = StyleSheet.create({
   page: { backgroundColor: colors.paper, flexGrow: 1 },
   work: { flexGrow: 1 },
   beside: { flexDirection: 'row' },
-  side: { gap: space.md, justifyContent: 'center', paddingVertical: space.xs, width: 340 },
+  side: { gap: space.md, justifyContent: 'center', paddingVertical: space.xs, width: 380 },
   under: { gap: space.xs, paddingBottom: 6 },
   inset: { paddingHorizontal: space.sm },
 });

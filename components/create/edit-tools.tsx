@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TenseDialog, tenseName } from '@/components/create/tense-dialog';
+import { TEXT_SCALE } from '@/components/ui/app-text';
 import { Tool } from '@/components/ui/button';
 import { Icon, type IconName } from '@/components/ui/icon';
 import type { KeyProps } from '@/components/ui/key';
@@ -9,6 +10,7 @@ import { Picture } from '@/components/ui/picture';
 import { Strip } from '@/components/ui/strip';
 import type { Level } from '@/grammar/entries';
 import { useAppDispatch } from '@/hooks/use-store';
+import { useViewport } from '@/hooks/use-viewport';
 import { nounTools } from '@/learning/create-tools';
 import { redone, undone, type Editor } from '@/learning/editor';
 import { changeEditor, edit, startOver } from '@/store/create-actions';
@@ -16,7 +18,8 @@ import { changeEditor, edit, startOver } from '@/store/create-actions';
 type Props = { editor: Editor; level: Level; wraps: boolean };
 
 function IconTool({ icon, ...props }: KeyProps & { icon: IconName; caption?: string }): ReactElement {
-  return <Tool sign={<Icon name={icon} />} style={styles.tool} {...props} />;
+  const { isWide } = useViewport();
+  return <Tool sign={<Icon name={icon} />} style={isWide ? styles.wrapped : styles.tool} {...props} />;
 }
 
 export function EditTools({ editor, level, wraps }: Props): ReactElement {
@@ -38,7 +41,7 @@ export function EditTools({ editor, level, wraps }: Props): ReactElement {
         label={isMany ? 'Make it many' : 'Make it one'}
         caption={isMany ? 'Many' : 'One'}
         sign={numberSign}
-        style={styles.tool}
+        style={wraps ? styles.wrapped : styles.tool}
         disabled={!number}
         onPress={() => number && dispatch(edit(number.edit))}
       />
@@ -78,4 +81,5 @@ export function EditTools({ editor, level, wraps }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   tool: { flexGrow: 1 },
+  wrapped: { flexBasis: 72 * TEXT_SCALE, flexGrow: 1 },
 });

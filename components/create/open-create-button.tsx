@@ -6,5 +6,5 @@ import { useOpenCreate } from '@/hooks/use-open-create';
 /** The way out of an empty list of sentences. */
 export function OpenCreateButton(): ReactElement {
   const openCreate = useOpenCreate();
-  return <Button label="Build a sentence" icon="git-network" tone="main" onPress={() => openCreate()} />;
+  return <Button label="Build a sentence" icon="create" tone="main" onPress={() => openCreate()} />;
 }

@@ -5,11 +5,10 @@ import { AppText } from '@/components/ui/app-text';
 import { Dialog } from '@/components/ui/dialog';
 import { Hearable } from '@/components/ui/hearable';
 import { MascotSays } from '@/components/ui/mascot-says';
-import { Scene } from '@/components/ui/scene';
+import { SentenceScene } from '@/components/ui/scene';
 import { SummaryButtons } from '@/components/ui/summary-buttons';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppDispatch } from '@/hooks/use-store';
-import { treePictures } from '@/learning/pictures';
 import { closeWorkbench, openWorkbench, shareJustSaved } from '@/store/create-actions';
 import type { SavedSentence } from '@/types/sentence';
 
@@ -25,16 +24,19 @@ export function SavedDialog({ sentence, idea }: { sentence: SavedSentence; idea:
   }
 
   return (
-    <Dialog title="Saved!" onClose={startNext}>
-      <Scene pictures={structure ? [...treePictures(structure.tree).values()] : []} height={112} />
+    <Dialog
+      title="Saved!"
+      onClose={startNext}
+      footer={<SummaryButtons label="New sentence" icon="add" onMore={startNext} onDone={finish} />}
+    >
+      {structure && <SentenceScene tree={structure.tree} height={112} />}
       <Hearable text={text}>
         <AppText variant="bigWord" isCentered>
           {text}
         </AppText>
       </Hearable>
       <GalleryShare sentence={sentence} onShare={() => dispatch(shareJustSaved())} />
-      <MascotSays mood="cheering" text={idea} />
-      <SummaryButtons label="New sentence" icon="add" onMore={startNext} onDone={finish} />
+      <MascotSays mood="cheering" text={idea} isCompact />
     </Dialog>
   );
 }

@@ -17,7 +17,7 @@ const MANY_WORDS = 7;
 
 /** The live sentence, and Save beside it. Only a sentence that can be saved has its full stop or is read aloud. */
 export function SentenceBar({ wording, clashingIds, canSave, onSave }: Props): ReactElement {
-  const { isShort, isWide } = useViewport();
+  const { isShort, isWide, zoom } = useViewport();
   const { text, tokens } = wording;
   const variant = isWide ? 'bigWord' : tokens.length > MANY_WORDS ? 'smallWord' : 'word';
   return (
@@ -27,6 +27,7 @@ export function SentenceBar({ wording, clashingIds, canSave, onSave }: Props): R
           <Hearable text={canSave ? text : undefined}>
             <WordedText
               variant={variant}
+              zoom={tokens.length > MANY_WORDS ? 1 : Math.min(zoom, 1.25)}
               isCentered
               tokens={tokens}
               ending={canSave ? '.' : ''}

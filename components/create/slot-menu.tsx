@@ -37,6 +37,7 @@ export function SlotMenu({ categories, category, parts, onCategory, onAdd }: Pro
           label={each}
           sign={<CategoryShape category={each} size={26} />}
           isSelected={each === category}
+          selectedFill={colors.paleSky}
           style={styles.tab}
           onPress={() => onCategory(each)}
         />
@@ -66,6 +67,6 @@ export function SlotMenu({ categories, category, parts, onCategory, onAdd }: Pro
 }
 
 const styles = StyleSheet.create({
-  tab: { flexGrow: 1, maxWidth: 160 },
+  tab: { flexGrow: 1, maxWidth: 380 },
   sign: { alignItems: 'center', flexDirection: 'row' },
 });

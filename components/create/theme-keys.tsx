@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Tool } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Picture } from '@/components/ui/picture';
+import { colors } from '@/constants/theme';
 import type { Theme } from '@/grammar/word-finding';
 
 export const RECENT = 'Recent';
@@ -12,19 +13,18 @@ type Props = {
   page: string;
   hasRecent: boolean;
   onPage: (title: string) => void;
-  onSearch: () => void;
 };
 
 /** Recent is always there, so that the themes never move from where a child has learned them. */
-export function ThemeKeys({ themes, page, hasRecent, onPage, onSearch }: Props): ReactElement {
+export function ThemeKeys({ themes, page, hasRecent, onPage }: Props): ReactElement {
   return (
     <>
-      <Tool label="Search" sign={<Icon name="search" />} onPress={onSearch} />
       <Tool
         label={RECENT}
         sign={<Icon name="time" />}
         disabled={!hasRecent}
         isSelected={page === RECENT}
+        selectedFill={colors.paleSky}
         onPress={() => onPage(RECENT)}
       />
       {themes.map(({ title, picture }) => (
@@ -33,6 +33,7 @@ export function ThemeKeys({ themes, page, hasRecent, onPage, onSearch }: Props):
           label={title}
           sign={<Picture name={picture} size={28} />}
           isSelected={page === title}
+          selectedFill={colors.paleSky}
           onPress={() => onPage(title)}
         />
       ))}

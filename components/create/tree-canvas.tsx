@@ -1,16 +1,18 @@
-import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { LongPressArea } from '@/components/create/long-press-area';
 import type { Point } from '@/components/create/use-word-drag';
 import { TreeDrawing } from '@/components/tree/tree-drawing';
-import { layOutTree, nodeAt } from '@/components/tree/tree-layout';
+import { layOutTree, nodeAt, targetOf } from '@/components/tree/tree-layout';
+import { useTreeZoom } from '@/components/tree/use-tree-zoom';
 import { Appear } from '@/components/ui/appear';
 import { Icon } from '@/components/ui/icon';
 import { Scroller } from '@/components/ui/scroller';
 import { surfaces } from '@/components/ui/surfaces';
-import { colors, radius } from '@/constants/theme';
+import { colors, radius, space } from '@/constants/theme';
 import { isEmpty, isSlot, type TreeNode, type TreeSentence } from '@/grammar/tree';
+import { useSize } from '@/hooks/use-size';
 import { useViewport } from '@/hooks/use-viewport';
 
 export type CanvasHandle = { nodeUnder: (point: Point) => TreeNode | undefined };
@@ -25,7 +27,6 @@ type Props = {
   ref: Ref<CanvasHandle>;
 };
 
-const LONG_PRESS_MS = 600;
 const ARROW_SIZE = 34;
 
 /** The editable tree. It scrolls both ways and keeps the selected node in view. */
@@ -43,38 +44,36 @@ export function TreeCanvas({
   const drawing = useRef<View>(null);
   const across = useRef<ScrollView>(null);
   const down = useRef<ScrollView>(null);
-  const [view, setView] = useState({ width: 0, height: 0 });
+  const view = useSize(frame);
   const layout = layOutTree(sentence, { hasPictures, isEditable: true });
+  const { zoom, toggle } = useTreeZoom(layout, view);
 
   function nodeUnder({ x, y }: Point): TreeNode | undefined {
     const visible = frame.current?.getBoundingClientRect();
     const origin = drawing.current?.getBoundingClientRect();
     if (!visible || !origin || x < visible.left || x > visible.right || y < visible.top || y > visible.bottom)
       return undefined;
-    return nodeAt(layout, (x - origin.left) / scale, (y - origin.top) / scale);
+    return nodeAt(layout, (x - origin.left) / scale / zoom, (y - origin.top) / scale / zoom);
   }
   useImperativeHandle(ref, () => ({ nodeUnder }));
 
-  const selected = layout.nodes.find(({ node }) => node.id === selectedId) ?? layout.nodes[0];
-  const x = layout.width > view.width ? Math.max(0, selected.left + (selected.width - view.width) / 2) : 0;
-  const y = layout.height > view.height ? Math.max(0, selected.top + (selected.height - view.height) / 2) : 0;
+  const selected = targetOf(layout.nodes.find(({ node }) => node.id === selectedId) ?? layout.nodes[0], zoom);
+  const x = layout.width * zoom > view.width ? Math.max(0, selected.left + (selected.width - view.width) / 2) : 0;
+  const y = layout.height * zoom > view.height ? Math.max(0, selected.top + (selected.height - view.height) / 2) : 0;
   useEffect(() => {
     if (view.width === 0) return;
     across.current?.scrollTo({ x, animated: false });
     down.current?.scrollTo({ y, animated: false });
   }, [x, y, view.width]);
 
-  const longPress = Gesture.LongPress()
-    .minDuration(LONG_PRESS_MS)
-    .runOnJS(true)
-    .onStart(({ absoluteX, absoluteY }) => {
-      const node = nodeUnder({ x: absoluteX, y: absoluteY });
-      if (node) onRemove(node.id);
-    });
+  function removeAt(point: Point): void {
+    const node = nodeUnder(point);
+    if (node) onRemove(node.id);
+  }
 
   const firstSlot = layout.nodes.find(({ node }) => isSlot(node))!;
   return (
-    <View ref={frame} style={styles.frame} onLayout={({ nativeEvent }) => setView(nativeEvent.layout)}>
+    <View ref={frame} style={styles.frame} onLayout={view.onLayout}>
       <Scroller ref={down} tabIndex={-1} style={StyleSheet.absoluteFill} contentContainerStyle={styles.grow}>
         <Scroller
           ref={across}
@@ -83,36 +82,36 @@ export function TreeCanvas({
           persistentScrollbar
           contentContainerStyle={[surfaces.centered, styles.grow]}
         >
-          <GestureDetector gesture={longPress} touchAction="manipulation">
-            <View collapsable={false}>
-              <TreeDrawing
-                ref={drawing}
-                layout={layout}
-                selectedId={selectedId}
-                clashingIds={clashingIds}
-                onPressNode={onSelect}
-              >
-                {isEmpty(sentence.tree) && (
-                  <Appear
-                    motion="bounce"
-                    accessible
-                    role="img"
-                    aria-label="Start here"
-                    style={[
-                      surfaces.outlined,
-                      surfaces.centered,
-                      styles.arrow,
-                      { left: firstSlot.left - 2, top: firstSlot.top - ARROW_SIZE + 4 },
-                    ]}
-                  >
-                    <Icon name="arrow-down" />
-                  </Appear>
-                )}
-              </TreeDrawing>
-            </View>
-          </GestureDetector>
+          <LongPressArea onHold={removeAt}>
+            <TreeDrawing
+              ref={drawing}
+              layout={layout}
+              zoom={zoom}
+              selectedId={selectedId}
+              clashingIds={clashingIds}
+              onPressNode={onSelect}
+            >
+              {isEmpty(sentence.tree) && (
+                <Appear
+                  motion="bounce"
+                  accessible
+                  role="img"
+                  aria-label="Start here"
+                  style={[
+                    surfaces.outlined,
+                    surfaces.centered,
+                    styles.arrow,
+                    { left: firstSlot.left * zoom - 2, top: firstSlot.top * zoom - ARROW_SIZE + 4 },
+                  ]}
+                >
+                  <Icon name="arrow-down" />
+                </Appear>
+              )}
+            </TreeDrawing>
+          </LongPressArea>
         </Scroller>
       </Scroller>
+      {toggle && <View style={styles.corner}>{toggle}</View>}
     </View>
   );
 }
@@ -120,6 +119,7 @@ export function TreeCanvas({
 const styles = StyleSheet.create({
   frame: { backgroundColor: colors.paper, flex: 1, minHeight: 150 },
   grow: { flexGrow: 1 },
+  corner: { left: space.xs, position: 'absolute', top: space.xs },
   arrow: {
     backgroundColor: colors.mint,
     borderRadius: radius.round,

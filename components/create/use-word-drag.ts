@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -9,35 +9,32 @@ export type Point = { x: number; y: number };
 
 export type WordDrag = {
   gesture: PanGesture;
-  /** Where the finger is in the window. It moves without a React render. */
-  finger: SharedValue<Point>;
-  carried: Entry | undefined;
   /** A tile says when a finger lands on it, so that one gesture serves the whole drawer. */
-  touch: (word: Entry | undefined) => void;
+  touch: (word: Entry) => void;
   /** A mouse's drag ends with a click on the tile, which must not place the word too. */
   isDragging: () => boolean;
 };
+
+type OnDrop = (word: Entry, at: Point) => void;
 
 const LIFT_DISTANCE = 10;
 const SCROLL_DISTANCE = 24;
 
 /** Moving up or down lifts a word; moving sideways is left to the drawer's scrolling. */
-export function useWordDrag(onDrop: (word: Entry, at: Point) => void): WordDrag {
-  const finger = useSharedValue<Point>({ x: 0, y: 0 });
-  const [carried, setCarried] = useState<Entry>();
-  const touched = useRef<Entry>(undefined);
-  const lifted = useRef<Entry>(undefined);
+function wordDrag(finger: SharedValue<Point>, onCarry: (word: Entry | undefined) => void, onDrop: OnDrop): WordDrag {
+  let touched: Entry | undefined;
+  let lifted: Entry | undefined;
 
   function lift(): void {
-    lifted.current = touched.current;
-    setCarried(touched.current);
+    lifted = touched;
+    onCarry(lifted);
   }
 
   function release(at: Point | undefined): void {
-    if (lifted.current && at) onDrop(lifted.current, at);
-    touched.current = undefined;
-    setCarried(undefined);
-    setTimeout(() => (lifted.current = undefined));
+    if (lifted && at) onDrop(lifted, at);
+    touched = undefined;
+    onCarry(undefined);
+    setTimeout(() => (lifted = undefined));
   }
 
   const gesture = Gesture.Pan()
@@ -49,15 +46,21 @@ export function useWordDrag(onDrop: (word: Entry, at: Point) => void): WordDrag 
       scheduleOnRN(lift);
     })
     .onUpdate(({ absoluteX, absoluteY }) => finger.set({ x: absoluteX, y: absoluteY }))
-    .onEnd(({ absoluteX, absoluteY }, isDropped) =>
-      scheduleOnRN(release, isDropped ? { x: absoluteX, y: absoluteY } : undefined),
-    );
+    .onFinalize(({ absoluteX, absoluteY }, isDropped) => {
+      scheduleOnRN(release, isDropped ? { x: absoluteX, y: absoluteY } : undefined);
+    });
 
-  return {
-    gesture,
-    finger,
-    carried,
-    touch: (word) => void (touched.current = word),
-    isDragging: () => lifted.current !== undefined,
-  };
+  return { gesture, touch: (word) => void (touched = word), isDragging: () => lifted !== undefined };
+}
+
+/** `finger` is a place in the window, and moves without a React render. */
+export function useWordDrag(onDrop: OnDrop): {
+  drag: WordDrag;
+  finger: SharedValue<Point>;
+  carried: Entry | undefined;
+} {
+  const finger = useSharedValue<Point>({ x: 0, y: 0 });
+  const [carried, setCarried] = useState<Entry>();
+  const drag = useMemo(() => wordDrag(finger, setCarried, onDrop), [finger, onDrop]);
+  return { drag, finger, carried };
 }

@@ -5,6 +5,8 @@ import { SearchDialog } from '@/components/create/search-dialog';
 import { SlotMenu } from '@/components/create/slot-menu';
 import { RECENT, ThemeKeys } from '@/components/create/theme-keys';
 import { WordShelf } from '@/components/create/word-shelf';
+import { Tool } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
 import { Strip } from '@/components/ui/strip';
 import { colors, outline, space } from '@/constants/theme';
 import type { Category, Entry, Level } from '@/grammar/entries';
@@ -44,13 +46,14 @@ export function WordDrawer({ tree, focus, level, drag, onPick }: Props): ReactEl
       onAdd={(part) => dispatch(edit({ type: 'add', nodeId, part }))}
     />
   );
-  const themeKeys = (
+  const search = <Tool label="Search" sign={<Icon name="search" />} onPress={() => setIsSearching(true)} />;
+  const hasThemes = themes.length > 1;
+  const themeKeys = hasThemes && (
     <ThemeKeys
       themes={themes}
       page={page}
       hasRecent={recent.length > 0}
       onPage={(title) => setPages({ ...pages, [category]: title })}
-      onSearch={() => setIsSearching(true)}
     />
   );
 
@@ -58,10 +61,16 @@ export function WordDrawer({ tree, focus, level, drag, onPick }: Props): ReactEl
     <View role="group" aria-label="Word drawer" style={styles.drawer}>
       <Strip label="Slot menu">
         {menu}
+        {(isShort || !hasThemes) && search}
         {isShort && themeKeys}
       </Strip>
-      {!isShort && <Strip label="Themes">{themeKeys}</Strip>}
-      <WordShelf words={words} drag={drag} onPick={onPick} />
+      {!isShort && hasThemes && (
+        <Strip label="Themes">
+          {search}
+          {themeKeys}
+        </Strip>
+      )}
+      <WordShelf words={words} isTall={!isShort && !hasThemes} drag={drag} onPick={onPick} />
       {isSearching && (
         <SearchDialog
           categories={[category, ...categories.filter((other) => other !== category)]}

@@ -14,17 +14,30 @@ import { useViewport } from '@/hooks/use-viewport';
 import { wordPicture } from '@/learning/pictures';
 import { hasMouse } from '@/services/pointer';
 
-type Props = { words: Entry[]; drag: Omit<WordDrag, 'carried' | 'finger'>; onPick: (word: Entry) => void };
+type Props = {
+  words: Entry[];
+  /** It has the room of the row of themes too, so the drawer keeps its height. */
+  isTall: boolean;
+  drag: WordDrag;
+  onPick: (word: Entry) => void;
+};
 
 const LEAST_TILE_WIDTH = 82;
+const FEW_WORDS = 2;
+const FEW_WORDS_HEIGHT_SHARE = 0.6;
 const PAGE_SHARE = 0.6;
 
 /** The drawer's words, in columns that scroll sideways. A mouse cannot drag a list along, so it gets arrows. */
-export function WordShelf({ words, drag, onPick }: Props): ReactElement {
+export function WordShelf({ words, isTall, drag, onPick }: Props): ReactElement {
   const { width, isShort } = useViewport();
   const list = useRef<FlashListRef<Entry[]>>(null);
-  const rows = isShort || TEXT_SCALE > 1.3 ? 1 : 2;
-  const tileHeight = Math.round(26 * TEXT_SCALE) + (isShort ? 34 : 54);
+  const usualRows = isShort || TEXT_SCALE > 1.3 ? 1 : 2;
+  const rowHeight = Math.round(26 * TEXT_SCALE) + (isShort ? 34 : 54) + space.xs;
+  const height = usualRows * rowHeight + (isTall ? target.child + space.xs : 0) - space.xs;
+  const isFew = isTall && words.length <= FEW_WORDS;
+  const rows = isFew ? 1 : usualRows;
+  const tileHeight = isFew ? height * FEW_WORDS_HEIGHT_SHARE : (height + space.xs) / rows - space.xs;
+  const zoom = isFew ? 2 : 1;
   const columns = Array.from({ length: Math.ceil(words.length / rows) }, (_, index) =>
     words.slice(index * rows, (index + 1) * rows),
   );
@@ -41,7 +54,13 @@ export function WordShelf({ words, drag, onPick }: Props): ReactElement {
       ...column.map(({ lemma, picture }) => textWidth(lemma, fontSize.heading) + (isShort && picture ? 36 : 0)),
     );
     return (
-      <View style={[styles.column, { width: Math.max(LEAST_TILE_WIDTH, widest + space.xl) + space.xs }]}>
+      <View
+        style={[
+          styles.column,
+          isFew && styles.middle,
+          { height, width: Math.max(LEAST_TILE_WIDTH, widest + space.xl) * zoom + space.xs },
+        ]}
+      >
         {column.map((word, row) => (
           <WordTile
             key={row}
@@ -49,6 +68,7 @@ export function WordShelf({ words, drag, onPick }: Props): ReactElement {
             text={word.category === 'article' && word.lemma === 'a' ? 'a / an' : undefined}
             picture={wordPicture(word.id)}
             size={isShort ? 'low' : 'usual'}
+            zoom={zoom}
             style={{ height: tileHeight }}
             onPointerDown={() => drag.touch(word)}
             onTouchStart={() => drag.touch(word)}
@@ -59,7 +79,7 @@ export function WordShelf({ words, drag, onPick }: Props): ReactElement {
     );
   }
 
-  const arrows = hasMouse() && (
+  const arrows = hasMouse() && !isFew && (
     <View style={[styles.arrows, rows === 1 && styles.arrowsInLine]}>
       <RoundButton label="Earlier words" icon="chevron-back" repeats onPress={() => page(-1)} />
       <RoundButton label="More words" icon="chevron-forward" repeats onPress={() => page(1)} />
@@ -67,7 +87,7 @@ export function WordShelf({ words, drag, onPick }: Props): ReactElement {
   );
 
   return (
-    <View style={[styles.shelf, { height: Math.max(target.child, rows * (tileHeight + space.xs) - space.xs) }]}>
+    <View style={[styles.shelf, { height }]}>
       <GestureDetector gesture={drag.gesture} touchAction="pan-x">
         <View collapsable={false} role="group" aria-label="Words" style={styles.list}>
           <FlashList
@@ -92,6 +112,7 @@ const styles = StyleSheet.create({
   list: { flex: 1 },
   content: { paddingHorizontal: space.sm },
   column: { gap: space.xs, paddingRight: space.xs },
+  middle: { justifyContent: 'center' },
   arrows: { alignItems: 'center', gap: space.xs, justifyContent: 'space-evenly', paddingHorizontal: space.xs },
   arrowsInLine: { flexDirection: 'row' },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,18 +9,19 @@ import { StudentCard } from '@/components/home/student-card';
 import { Mascot } from '@/components/ui/mascot';
 import { Meadow } from '@/components/ui/meadow';
 import { Scroller } from '@/components/ui/scroller';
-import { surfaces } from '@/components/ui/surfaces';
 import { artColors, colors, measure, space } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useOpenCreate } from '@/hooks/use-open-create';
+import { useSize } from '@/hooks/use-size';
 import { useAppDispatch, useStudent } from '@/hooks/use-store';
 import { useViewport } from '@/hooks/use-viewport';
 import { openRound } from '@/store/challenge-actions';
 import { enter } from '@/store/turns';
 
-const HUB_HEIGHT = 150;
-const FIGURES_STAND_BELOW_HORIZON = 20;
+/** The figures stand this far below the horizon. */
+const FOOTING = 20;
+const LEAST_FIGURE = 56;
 
 export function HomeScreen(): ReactElement {
   const dispatch = useAppDispatch();
@@ -28,12 +29,15 @@ export function HomeScreen(): ReactElement {
   const openCreate = useOpenCreate();
   const { level } = useStudent();
   const { top, left, right } = useSafeAreaInsets();
-  const { width, height, isWide } = useViewport();
-  const [hubHeight, setHubHeight] = useState(HUB_HEIGHT);
+  const { isWide } = useViewport();
+  const outdoors = useRef<View>(null);
+  const hub = useRef<View>(null);
+  const scene = useSize(outdoors);
+  const buttons = useSize(hub);
   const switchStudent = (): void => dispatch(enter('picker'));
   useHardwareBack(switchStudent);
 
-  const treeSize = Math.round(Math.max(120, Math.min(width * 0.62, height - (isWide ? 420 : 540), 420)));
+  const treeSize = Math.floor(Math.min(scene.width * 0.6, scene.height - buttons.height - space.sm, 440));
 
   function challenge(): void {
     void dispatch(openRound());
@@ -41,48 +45,55 @@ export function HomeScreen(): ReactElement {
   }
 
   return (
-    <Scroller contentContainerStyle={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <Meadow groundHeight={hubHeight + FIGURES_STAND_BELOW_HORIZON} />
-      <View style={[styles.top, isWide && styles.topRow]}>
-        <View style={isWide && surfaces.fill}>
+    <Scroller style={styles.sky} contentContainerStyle={[styles.page, { paddingTop: top }]}>
+      <View
+        style={[styles.top, isWide && styles.topRow, { paddingLeft: left + space.md, paddingRight: right + space.md }]}
+      >
+        <View style={isWide && styles.half}>
           <StudentCard onSwitch={switchStudent} />
         </View>
-        <LessonOffer style={isWide && surfaces.fill} />
+        <LessonOffer style={isWide && styles.half} />
       </View>
-      <View style={styles.figures}>
-        <Mascot mood="waving" size={Math.round(treeSize * 0.56)} />
-        <LevelTree level={level} size={treeSize} />
-      </View>
-      <View
-        style={styles.hub}
-        onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setHubHeight(nativeEvent.layout.height)}
-      >
-        <HubButton label="Create" icon="git-network" fill={colors.sun} onPress={() => openCreate()} />
-        <HubButton label="Challenge" icon="pricetags" fill={artColors.pink} onPress={challenge} />
-        <HubButton
-          label="Gallery"
-          icon="images"
-          fill={artColors.aqua}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Gallery' })}
-        />
+      <View ref={outdoors} style={styles.outdoors} onLayout={scene.onLayout}>
+        {scene.width > 0 && (
+          <Meadow width={scene.width} height={scene.height} groundHeight={buttons.height + FOOTING} />
+        )}
+        {treeSize >= LEAST_FIGURE && (
+          <View style={[styles.figures, { bottom: buttons.height }]}>
+            <Mascot mood="waving" size={Math.round(treeSize * 0.56)} />
+            <LevelTree level={level} size={treeSize} />
+          </View>
+        )}
+        <View ref={hub} style={styles.hub} onLayout={buttons.onLayout}>
+          <HubButton label="Create" picture="pencil" fill={colors.sun} onPress={() => openCreate()} />
+          <HubButton label="Challenge" picture="trophy" fill={artColors.pink} onPress={challenge} />
+          <HubButton
+            label="Gallery"
+            picture="framed-picture"
+            fill={artColors.aqua}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Gallery' })}
+          />
+        </View>
       </View>
     </Scroller>
   );
 }
 
 const styles = StyleSheet.create({
+  sky: { backgroundColor: artColors.daySky },
   page: { flexGrow: 1 },
-  top: { alignSelf: 'center', gap: space.sm, maxWidth: measure.wideColumn, padding: space.md, width: '100%' },
-  topRow: { alignItems: 'flex-start', flexDirection: 'row', gap: space.lg },
-  figures: { alignItems: 'flex-end', flexDirection: 'row', flexGrow: 1, justifyContent: 'center' },
+  top: { alignSelf: 'center', gap: space.sm, maxWidth: measure.wideColumn, paddingTop: space.md, width: '100%' },
+  topRow: { flexDirection: 'row', gap: space.lg, justifyContent: 'center' },
+  half: { flex: 1, maxWidth: measure.column },
+  outdoors: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: space.xxl },
+  figures: { alignItems: 'flex-end', alignSelf: 'center', flexDirection: 'row', position: 'absolute' },
   hub: {
-    alignItems: 'center',
     alignSelf: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-evenly',
     maxWidth: measure.column,
-    minHeight: HUB_HEIGHT,
+    paddingVertical: space.sm,
     width: '100%',
   },
 });

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Hearable } from '@/components/ui/hearable';
 import { surfaces } from '@/components/ui/surfaces';
 import { PARTS_OF_SPEECH, TWIG_SAYS } from '@/constants/strings';
-import { space } from '@/constants/theme';
+import { outline, space } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppDispatch, useAppSelector, useFlag, useStudent } from '@/hooks/use-store';
 import { SKILLS } from '@/learning/memory';
@@ -43,7 +43,7 @@ export function LessonOffer({ style }: { style: StyleProp<ViewStyle> }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  offer: { gap: 0, padding: space.md, paddingTop: 0 },
+  offer: { borderWidth: outline.thick, gap: 0, justifyContent: 'center', padding: space.md, paddingTop: 0 },
   line: { paddingHorizontal: 0 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   start: { flexGrow: 1, flexShrink: 1 },

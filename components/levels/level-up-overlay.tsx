@@ -27,7 +27,11 @@ export function LevelUpOverlay(): ReactElement | null {
   if (!isShown) return null;
   const dismiss = (): void => void dispatch(acknowledgeLevelUp());
   return (
-    <Dialog title="Level Up!" onClose={dismiss}>
+    <Dialog
+      title="Level Up!"
+      onClose={dismiss}
+      footer={<Button label="Keep going" icon="arrow-forward" tone="main" onPress={dismiss} />}
+    >
       <View style={[surfaces.outlined, styles.figures]}>
         <Mascot mood="cheering" size={104} />
         <LevelTree level={level} size={140} />
@@ -37,7 +41,6 @@ export function LevelUpOverlay(): ReactElement | null {
         Your tree grew! Now you can use:
       </AppText>
       <UnlockList level={level} />
-      <Button label="Keep going" icon="arrow-forward" tone="main" onPress={dismiss} />
     </Dialog>
   );
 }

@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   stop: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.sm, paddingVertical: space.sm },
   status: { alignItems: 'center', flexDirection: 'row', gap: space.xs, marginTop: space.xs },
   trail: {
-    backgroundColor: colors.grey,
+    backgroundColor: colors.midGrey,
     borderRadius: radius.chip,
     height: space.lg,
     marginLeft: TREE_SIZE / 2 + space.xs,

@@ -17,7 +17,7 @@ type Props = { item: ChoiceItem; chosen: string | undefined; isChecked: boolean;
 
 export function ChoiceQuestion({ item, chosen, isChecked, onChoose }: Props): ReactElement {
   const say = useSay();
-  const { isShort } = useViewport();
+  const { isShort, zoom } = useViewport();
   // Only a right answer is ever written into the sentence, so the panel never shows wrong English.
   const right = item.choices.filter(({ isRight }) => isRight);
   const answer = right.find(({ label }) => label === chosen) ?? right[0];
@@ -26,9 +26,9 @@ export function ChoiceQuestion({ item, chosen, isChecked, onChoose }: Props): Re
   return (
     <>
       <View style={[surfaces.paper, styles.panel]}>
-        <Scene pictures={item.picture ? [item.picture] : []} height={isShort ? 72 : 132} />
+        <Scene pictures={item.picture ? [item.picture] : []} height={isShort ? 72 : 124 * zoom} />
         <Hearable text={text}>
-          <AppText variant="bigWord" isCentered>
+          <AppText variant="bigWord" zoom={zoom} isCentered>
             {text}
           </AppText>
         </Hearable>
@@ -49,7 +49,7 @@ export function ChoiceQuestion({ item, chosen, isChecked, onChoose }: Props): Re
           return category ? (
             <CategoryKey key={label} category={category} {...props} />
           ) : (
-            <WordTile key={label} text={label} picture={picture} size="large" {...props} />
+            <WordTile key={label} text={label} picture={picture} size="large" zoom={zoom} {...props} />
           );
         })}
       </View>

@@ -9,6 +9,7 @@ import { WordTile } from '@/components/ui/word-tile';
 import { space } from '@/constants/theme';
 import { isSlot } from '@/grammar/tree';
 import { useSay } from '@/hooks/use-sound';
+import { useViewport } from '@/hooks/use-viewport';
 import type { OrderItem } from '@/learning/practice/items';
 
 /** `placed` has, for each slot from the left, the tile in it or "". */
@@ -16,6 +17,7 @@ type Props = { item: OrderItem; placed: string[]; isChecked: boolean; onChange: 
 
 export function OrderQuestion({ item, placed, isChecked, onChange }: Props): ReactElement {
   const say = useSay();
+  const zoom = Math.min(useViewport().zoom, 1.2);
   const solved = layOutTree(item.source, { hasPictures: true, isEditable: true });
   const slots = solved.nodes.filter(({ node }) => isSlot(node));
   const placeOf = (id: string): number => slots.findIndex(({ node }) => node.id === id);
@@ -42,10 +44,11 @@ export function OrderQuestion({ item, placed, isChecked, onChange }: Props): Rea
       <View style={surfaces.paper}>
         <Scroller horizontal contentContainerStyle={styles.tree}>
           {isChecked ? (
-            <TreeDrawing layout={solved} />
+            <TreeDrawing layout={solved} zoom={zoom} />
           ) : (
             <TreeDrawing
               layout={{ ...attempt, nodes }}
+              zoom={zoom}
               selectedId={slots[open]?.node.id}
               onPressNode={(id) => onChange(withTile(placeOf(id), ''))}
             />
@@ -61,6 +64,7 @@ export function OrderQuestion({ item, placed, isChecked, onChange }: Props): Rea
               label={text}
               picture={picture}
               size="large"
+              zoom={zoom}
               disabled={placed.includes(tile)}
               onPress={() => {
                 say(text);

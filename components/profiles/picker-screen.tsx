@@ -5,9 +5,9 @@ import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
 import { AvatarBadge } from '@/components/ui/avatar-badge';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Greeting } from '@/components/ui/greeting';
 import { Key } from '@/components/ui/key';
 import { LevelBadge } from '@/components/ui/level-badge';
-import { Mascot } from '@/components/ui/mascot';
 import { Outdoors } from '@/components/ui/outdoors';
 import { surfaces } from '@/components/ui/surfaces';
 import { NOTICES } from '@/constants/strings';
@@ -24,10 +24,11 @@ export function PickerScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const profiles = useAppSelector(({ device }) => device.profiles);
-  const { width } = useViewport();
+  const { width, zoom } = useViewport();
   const isFew = profiles.length <= FEW;
+  const growth = isFew ? zoom : 1;
   const room = Math.min(width - 2 * space.md, measure.wideColumn);
-  const columns = Math.max(1, Math.floor(room / ((isFew ? 140 : 112) * TEXT_SCALE)));
+  const columns = Math.max(1, Math.floor(room / ((isFew ? 140 : 112) * growth * TEXT_SCALE)));
   const tileWidth = Math.floor((room + space.sm) / columns) - space.sm - 1;
   const adultButton = (
     <Button
@@ -53,12 +54,7 @@ export function PickerScreen(): ReactElement {
   return (
     <Outdoors>
       <View style={styles.corner}>{adultButton}</View>
-      <View style={[surfaces.row, styles.greeting]}>
-        <Mascot mood="waving" size={isFew ? 120 : 80} />
-        <AppText role="heading" variant="title">
-          Who are you?
-        </AppText>
-      </View>
+      <Greeting title="Who are you?" size={(isFew ? 112 : 80) * growth} />
       <View style={[surfaces.wrap, styles.tiles]}>
         {profiles.map(({ id, avatar, displayName, level }) => (
           <Key
@@ -68,8 +64,8 @@ export function PickerScreen(): ReactElement {
             faceStyle={styles.tile}
             onPress={() => dispatch(openStudent(id))}
           >
-            <AvatarBadge avatar={avatar} size={isFew ? 76 : 52} />
-            <AppText variant={isFew ? 'heading' : 'strong'} isCentered style={styles.name}>
+            <AvatarBadge avatar={avatar} size={isFew ? 76 * growth : 52} />
+            <AppText variant={isFew ? 'heading' : 'strong'} zoom={growth} isCentered style={styles.name}>
               {displayName}
             </AppText>
             <LevelBadge level={level} />
@@ -83,7 +79,7 @@ export function PickerScreen(): ReactElement {
 const styles = StyleSheet.create({
   empty: { alignSelf: 'center', borderWidth: outline.thick, marginVertical: 'auto', maxWidth: '100%' },
   corner: { alignSelf: 'flex-start', marginBottom: -space.lg },
-  greeting: { justifyContent: 'center' },
+
   tiles: { alignSelf: 'center', maxWidth: measure.wideColumn, width: '100%' },
   tile: { borderWidth: outline.thick, gap: space.xs, paddingVertical: space.md },
   name: { maxWidth: '100%' },

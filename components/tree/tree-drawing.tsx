@@ -10,6 +10,8 @@ import { categoryOf, isSlot } from '@/grammar/tree';
 
 export type TreeDrawingProps = {
   layout: TreeLayout;
+  /** Draws it larger or smaller than it is laid out. */
+  zoom?: number;
   selectedId?: string;
   clashingIds?: Set<string>;
   /** Without it the tree is read-only. */
@@ -20,9 +22,23 @@ export type TreeDrawingProps = {
   children?: ReactNode;
 };
 
-function Branches({ layout, nodes }: { layout: TreeLayout; nodes: PlacedNode[] }): ReactElement {
+function Branches({
+  layout: { width, height },
+  nodes,
+  zoom,
+}: {
+  layout: TreeLayout;
+  nodes: PlacedNode[];
+  zoom: number;
+}): ReactElement {
   return (
-    <Svg aria-hidden width={layout.width} height={layout.height} style={styles.layer}>
+    <Svg
+      aria-hidden
+      width={width * zoom}
+      height={height * zoom}
+      viewBox={`0 0 ${width} ${height}`}
+      style={styles.layer}
+    >
       <Path
         d={nodes.map(({ branch }) => branch).join('')}
         fill="none"
@@ -38,6 +54,7 @@ function Branches({ layout, nodes }: { layout: TreeLayout; nodes: PlacedNode[] }
 /** The one drawing of a tree. Labels are native text over SVG branches, so they keep their font in a shared image. */
 export function TreeDrawing({
   layout,
+  zoom = 1,
   selectedId,
   clashingIds,
   onPressNode,
@@ -49,19 +66,25 @@ export function TreeDrawing({
   const depths = [...new Set(nodes.map(({ depth }) => depth))];
 
   return (
-    <View ref={ref} collapsable={false} role="group" aria-label="Sentence tree" style={{ width, height }}>
+    <View
+      ref={ref}
+      collapsable={false}
+      role="group"
+      aria-label="Sentence tree"
+      style={{ width: width * zoom, height: height * zoom }}
+    >
       {grows ? (
         depths.map((depth) => (
           <Appear key={depth} motion="grow" delay={depth * duration.quick} style={styles.layer}>
-            <Branches layout={layout} nodes={nodes.filter((placed) => placed.depth === depth)} />
+            <Branches layout={layout} zoom={zoom} nodes={nodes.filter((placed) => placed.depth === depth)} />
           </Appear>
         ))
       ) : (
-        <Branches layout={layout} nodes={nodes} />
+        <Branches layout={layout} zoom={zoom} nodes={nodes} />
       )}
       {nodes.map((placed) => {
         const { node, text, picture, depth } = placed;
-        const place = [styles.node, targetOf(placed)];
+        const place = [styles.node, targetOf(placed, zoom)];
         const view = (
           <TreeNodeView
             id={node.id}
@@ -71,6 +94,7 @@ export function TreeDrawing({
             isMany={picture?.isMany ?? false}
             isSelected={node.id === selectedId}
             clashes={clashingIds?.has(node.id) ?? false}
+            zoom={zoom}
             onPress={depth > 0 ? onPressNode : undefined}
           />
         );

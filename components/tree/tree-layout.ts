@@ -90,9 +90,9 @@ export function layOutTree(sentence: TreeSentence, { hasPictures, isEditable, sl
 }
 
 /** The area that takes a tap or a drop: a phrase's is taller than its pill. */
-export function targetOf({ left, top, width, height }: Box): Box {
+export function targetOf({ left, top, width, height }: Box, zoom = 1): Box {
   const extra = Math.max(0, target.child - height);
-  return { left, top: top - extra / 2, width, height: height + extra };
+  return { left: left * zoom, top: (top - extra / 2) * zoom, width: width * zoom, height: (height + extra) * zoom };
 }
 
 export function nodeAt({ nodes }: TreeLayout, x: number, y: number): TreeNode | undefined {

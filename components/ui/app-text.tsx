@@ -7,16 +7,27 @@ import { systemTextScale } from '@/services/text-scale';
 /** The reader's text size, up to 200%. It is applied here, not by the platform, so that the tree can size its nodes. */
 export const TEXT_SCALE = Math.min(2, Math.max(1, systemTextScale()));
 
-type Props = TextProps & { variant?: keyof typeof variants; isCentered?: boolean; isSoft?: boolean };
+type Props = TextProps & { variant?: keyof typeof variants; isCentered?: boolean; isSoft?: boolean; zoom?: number };
 
-export function AppText({ variant = 'body', isCentered, isSoft, style, ...props }: Props): ReactElement {
+export function AppText({ variant = 'body', isCentered, isSoft, zoom = 1, style, ...props }: Props): ReactElement {
   return (
     <Text
       allowFontScaling={false}
-      style={[variants[variant], isCentered && styles.centered, isSoft && styles.soft, style]}
+      style={[
+        variants[variant],
+        isCentered && styles.centered,
+        isSoft && styles.soft,
+        zoom !== 1 && zoomed(variant, zoom),
+        style,
+      ]}
       {...props}
     />
   );
+}
+
+function zoomed(variant: keyof typeof variants, zoom: number): TextStyle {
+  const { fontSize: size = 0, lineHeight = 0 } = variants[variant];
+  return { fontSize: size * zoom, lineHeight: lineHeight * zoom };
 }
 
 function type(size: number, leading: number, face: TextStyle): TextStyle {

@@ -7,23 +7,31 @@ import { Key, type KeyProps } from '@/components/ui/key';
 import { PARTS_OF_SPEECH } from '@/constants/strings';
 import { space } from '@/constants/theme';
 import type { Category } from '@/grammar/entries';
+import { useViewport } from '@/hooks/use-viewport';
 
 type Props = Omit<KeyProps, 'label'> & { category: Category; label?: string };
 
 /** A part of speech to choose: its shape, its name and its question. */
 export function CategoryKey({ category, children, ...props }: Props): ReactElement {
+  const { zoom, isShort, isWide } = useViewport();
+  const isSmall = isShort && !isWide;
+  const isUpright = zoom > 1 || isSmall;
   return (
     <Key
       label={category}
       accessibilityHint={PARTS_OF_SPEECH[category].question}
-      style={styles.key}
-      faceStyle={styles.face}
+      style={isSmall ? styles.smallKey : styles.key}
+      faceStyle={isUpright ? styles.upright : styles.face}
       {...props}
     >
-      <CategoryShape category={category} size={32} />
+      <CategoryShape category={category} size={isSmall ? 24 : 32 * zoom} />
       <View style={styles.words}>
-        <AppText variant="strong">{category}</AppText>
-        <AppText variant="small">{PARTS_OF_SPEECH[category].question}</AppText>
+        <AppText variant={isSmall ? 'label' : zoom > 1 ? 'heading' : 'strong'} isCentered={isUpright}>
+          {category}
+        </AppText>
+        <AppText variant="small" isCentered={isUpright}>
+          {PARTS_OF_SPEECH[category].question}
+        </AppText>
       </View>
       {children}
     </Key>
@@ -31,7 +39,9 @@ export function CategoryKey({ category, children, ...props }: Props): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  key: { flexBasis: 140 * TEXT_SCALE, flexGrow: 1, flexShrink: 1, maxWidth: 190 * TEXT_SCALE },
+  key: { flexBasis: 130 * TEXT_SCALE, flexGrow: 1, flexShrink: 1, maxWidth: 190 * TEXT_SCALE },
+  smallKey: { flexBasis: 88 * TEXT_SCALE, flexGrow: 1 },
+  upright: { paddingHorizontal: 0, paddingVertical: space.xs },
   face: { flexDirection: 'row', gap: space.xs, justifyContent: 'flex-start', paddingVertical: space.sm },
   words: { flexShrink: 1 },
 });

@@ -7,11 +7,11 @@ import type { Category } from '@/grammar/entries';
 
 export const LABEL_SHAPE_SIZE = 18;
 
-export function CategoryLabel({ category }: { category: Category }): ReactElement {
+export function CategoryLabel({ category, zoom = 1 }: { category: Category; zoom?: number }): ReactElement {
   return (
     <View style={styles.label}>
-      <CategoryShape category={category} size={LABEL_SHAPE_SIZE} />
-      <AppText variant="label" style={styles.name}>
+      <CategoryShape category={category} size={LABEL_SHAPE_SIZE * zoom} />
+      <AppText variant="label" zoom={zoom} style={styles.name}>
         {category}
       </AppText>
     </View>

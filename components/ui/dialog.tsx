@@ -15,11 +15,13 @@ type Props = {
   onClose: () => void;
   /** Keeps it at the top, where a keyboard or changing content does not move it. */
   isPinned?: boolean;
+  /** The main action, which stays in view while the rest scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 
 /** An outlined window over the scrim. It stays until it is dismissed; a stray tap outside does nothing. */
-export function Dialog({ title, onClose, isPinned, children }: Props): ReactElement {
+export function Dialog({ title, onClose, isPinned, footer, children }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -41,6 +43,7 @@ export function Dialog({ title, onClose, isPinned, children }: Props): ReactElem
                 <RoundButton label="Close" icon="close" onPress={onClose} />
               </View>
               <Scroller contentContainerStyle={styles.body}>{children}</Scroller>
+              {footer && <View style={styles.footer}>{footer}</View>}
             </Appear>
           </View>
         </KeyboardAvoidingView>
@@ -85,5 +88,6 @@ const styles = StyleSheet.create({
     padding: space.xs,
     paddingLeft: space.lg,
   },
+  footer: { borderTopColor: colors.mist, borderTopWidth: outline.thin, padding: space.md },
   body: { gap: space.md, padding: space.lg },
 });

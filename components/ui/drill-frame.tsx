@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
@@ -12,10 +12,12 @@ import { measure, space } from '@/constants/theme';
 
 type Props = {
   title: string;
-  /** From 1. A new step starts at the top of the page. */
+  /** From 1. */
   step: number;
   stepCount: number;
   isStepDone: boolean;
+  /** Besides a new step, a change of this brings Twig back into view at the top of the page. */
+  scrollKey?: string;
   onClose: () => void;
   speech: ReactNode;
   canGoOn: boolean;
@@ -27,7 +29,10 @@ type Props = {
 
 /** The one frame of Challenge, the lessons and practice. */
 export function DrillFrame(props: Props): ReactElement {
-  const { title, step, stepCount, isStepDone, onClose, speech, canGoOn, onCheck, onNext, children } = props;
+  const { title, step, stepCount, isStepDone, scrollKey, onClose, speech, canGoOn, onCheck, onNext, children } = props;
+  const page = useRef<ScrollView>(null);
+  useEffect(() => page.current?.scrollTo({ y: 0, animated: false }), [step, isStepDone, scrollKey]);
+
   const button = (
     <Button
       label={onCheck ? 'Check' : 'Next'}
@@ -39,7 +44,7 @@ export function DrillFrame(props: Props): ReactElement {
   );
   return (
     <Window title={title} onBack={onClose} action={<SoundSwitch />} footer={button}>
-      <Scroller key={step} contentContainerStyle={[surfaces.column, styles.content]}>
+      <Scroller ref={page} contentContainerStyle={[surfaces.column, styles.content]}>
         <View style={surfaces.row}>
           <View style={surfaces.fill}>
             <ProgressBar

@@ -6,6 +6,7 @@ import { colors, outline, radius, space, target } from '@/constants/theme';
 
 export type KeyProps = Omit<TappableProps, 'style' | 'children'> & {
   fill?: string;
+  selectedFill?: string;
   corner?: number;
   /** Places the key among its neighbors. */
   style?: StyleProp<ViewStyle>;
@@ -15,8 +16,16 @@ export type KeyProps = Omit<TappableProps, 'style' | 'children'> & {
 };
 
 /** The outlined key with a blue lip that buttons, chips and tiles are made of. It sinks when pressed. */
-export function Key({ fill, corner = radius.button, style, faceStyle, children, ...props }: KeyProps): ReactElement {
-  const backgroundColor = props.isSelected ? colors.sun : (fill ?? colors.white);
+export function Key({
+  fill,
+  selectedFill = colors.sun,
+  corner = radius.button,
+  style,
+  faceStyle,
+  children,
+  ...props
+}: KeyProps): ReactElement {
+  const backgroundColor = props.isSelected ? selectedFill : (fill ?? colors.white);
   return (
     <Tappable
       {...props}
@@ -28,7 +37,11 @@ export function Key({ fill, corner = radius.button, style, faceStyle, children, 
         style,
       ]}
     >
-      <View style={[styles.face, { backgroundColor, borderRadius: corner }, faceStyle]}>{children}</View>
+      <View
+        style={[styles.face, { backgroundColor, borderRadius: corner }, props.isSelected && styles.selected, faceStyle]}
+      >
+        {children}
+      </View>
     </Tappable>
   );
 }
@@ -37,6 +50,7 @@ const styles = StyleSheet.create({
   base: { backgroundColor: colors.lip, minHeight: target.child, minWidth: target.child, paddingBottom: outline.lip },
   sunk: { backgroundColor: colors.clear, paddingBottom: 0, paddingTop: outline.lip },
   disabled: { opacity: 0.4 },
+  selected: { borderWidth: outline.thick, paddingHorizontal: space.xs - 1 },
   face: {
     alignItems: 'center',
     borderColor: colors.ink,

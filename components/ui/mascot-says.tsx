@@ -8,6 +8,7 @@ import { Mascot, type Mood } from '@/components/ui/mascot';
 import { surfaces } from '@/components/ui/surfaces';
 import { colors, outline, radius, space } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useViewport } from '@/hooks/use-viewport';
 import { say } from '@/store/sound-actions';
 import { selectStudent } from '@/store/store';
 
@@ -25,11 +26,15 @@ type Props = {
   mood: Mood;
   size?: number;
   action?: ReactNode;
+  /** Keeps its phone size on a tablet, for a narrow place. */
+  isCompact?: boolean;
 };
 
 /** Twig with a bubble. A screen reader announces each new line, and at Level 1 it is read aloud unasked. */
-export function MascotSays({ text, mood, size = 72, action }: Props): ReactElement {
+export function MascotSays({ text, mood, size = 72, action, isCompact }: Props): ReactElement {
   const dispatch = useAppDispatch();
+  const viewport = useViewport();
+  const zoom = isCompact ? 1 : viewport.zoom;
   const isInView = useIsFocused();
   const isEarlyReader = useAppSelector((state) => selectStudent(state)?.level === 1);
 
@@ -44,11 +49,13 @@ export function MascotSays({ text, mood, size = 72, action }: Props): ReactEleme
   return (
     <View style={styles.row}>
       <View>
-        <Mascot mood={mood} size={size} />
+        <Mascot mood={mood} size={size * zoom} />
       </View>
       <View role="status" aria-live="polite" style={styles.bubbleRoom}>
         <Hearable text={text} style={[surfaces.outlined, styles.bubble, fill]}>
-          <AppText variant="note">{text}</AppText>
+          <AppText variant="note" zoom={zoom}>
+            {text}
+          </AppText>
         </Hearable>
         <View style={[styles.tail, fill]} />
       </View>

@@ -6,15 +6,17 @@ import { Meadow } from '@/components/ui/meadow';
 import { Scroller } from '@/components/ui/scroller';
 import { surfaces } from '@/components/ui/surfaces';
 import { space } from '@/constants/theme';
+import { useViewport } from '@/hooks/use-viewport';
 
 const GROUND_HEIGHT = 110;
 
 /** A screen with no title bar, whose content scrolls over the meadow. */
 export function Outdoors({ children }: { children: ReactNode }): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const { width, height } = useViewport();
   return (
     <View style={[surfaces.fill, { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
-      <Meadow groundHeight={GROUND_HEIGHT} />
+      <Meadow width={width} height={height - top} groundHeight={GROUND_HEIGHT} />
       <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
     </View>
   );

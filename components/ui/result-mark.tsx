@@ -18,11 +18,11 @@ export function ResultMark({ result }: { result: Result }): ReactElement {
   const backgroundColor = result === 'correct' ? colors.green : colors.coral;
   return (
     <View style={[surfaces.outlined, surfaces.centered, styles.mark, { backgroundColor }]}>
-      <Icon name={result === 'correct' ? 'checkmark' : 'close'} size={18} />
+      <Icon name={result === 'correct' ? 'checkmark' : 'close'} size={16} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  mark: { borderRadius: radius.round, height: 26, position: 'absolute', right: -7, top: -10, width: 26 },
+  mark: { borderRadius: radius.round, height: 24, position: 'absolute', right: -6, top: -13, width: 24 },
 });

@@ -4,20 +4,39 @@ import { StyleSheet, View } from 'react-native';
 import { Picture } from '@/components/ui/picture';
 import { surfaces } from '@/components/ui/surfaces';
 import { artColors, colors, outline, radius, space } from '@/constants/theme';
-import type { Illustration } from '@/learning/pictures';
+import type { TreeNode } from '@/grammar/tree';
+import { treePictures, type Illustration } from '@/learning/pictures';
 
 const MOST_PICTURES = 3;
 
-/** A sentence's pictures, standing on a strip of grass. */
-export function Scene({ pictures, height }: { pictures: Illustration[]; height: number }): ReactElement | null {
-  if (pictures.length === 0) return null;
+type Props = { pictures: Illustration[]; action?: Illustration; height: number };
+
+/** Pictures on a strip of grass. The action is in a bubble, so that a running figure is not taken for a second doer. */
+export function Scene({ pictures, action, height }: Props): ReactElement | null {
+  const [doer, ...others] = pictures.slice(0, MOST_PICTURES);
+  if (!doer && !action) return null;
+  const size = Math.round(height * 0.68);
   return (
     <View aria-hidden style={[surfaces.outlined, styles.scene, { height }]}>
       <View style={styles.grass} />
-      {pictures.slice(0, MOST_PICTURES).map((picture, index) => (
-        <Picture key={index} {...picture} size={Math.round(height * 0.66)} />
+      {doer && <Picture {...doer} size={size} />}
+      {action && (
+        <View style={[surfaces.outlined, styles.bubble, { marginBottom: height * 0.24, padding: height * 0.08 }]}>
+          <Picture {...action} size={Math.round(height * 0.4)} />
+        </View>
+      )}
+      {others.map((picture, index) => (
+        <Picture key={index} {...picture} size={size} />
       ))}
     </View>
+  );
+}
+
+export function SentenceScene({ tree, height }: { tree: TreeNode; height: number }): ReactElement {
+  const pictures = treePictures(tree);
+  const action = pictures.get(tree.children[1].children[0].id);
+  return (
+    <Scene pictures={[...pictures.values()].filter((picture) => picture !== action)} action={action} height={height} />
   );
 }
 
@@ -27,11 +46,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.mist,
     borderRadius: radius.button,
     flexDirection: 'row',
-    gap: space.md,
+    gap: space.xs,
     justifyContent: 'center',
     overflow: 'hidden',
     paddingHorizontal: space.md,
   },
+  bubble: { backgroundColor: colors.white, borderBottomLeftRadius: radius.chip, borderRadius: space.xxl },
   grass: {
     backgroundColor: artColors.meadow,
     borderTopColor: colors.ink,

@@ -28,7 +28,7 @@ export function ScoreSummary({ results }: { results: boolean[] }): ReactElement 
             <Icon
               key={index}
               name={index < stars ? 'star' : 'star-outline'}
-              size={26}
+              size={24}
               color={index < stars ? artColors.orange : colors.midGrey}
             />
           ))}

@@ -7,16 +7,20 @@ import { Picture } from '@/components/ui/picture';
 import { radius, space } from '@/constants/theme';
 import type { Illustration } from '@/learning/pictures';
 
-type Props = KeyProps & { text?: string; picture?: Illustration; size?: 'low' | 'usual' | 'large' };
+type Props = KeyProps & { text?: string; picture?: Illustration; size?: 'low' | 'usual' | 'large'; zoom?: number };
 
 const PICTURE_SIZES = { low: 32, usual: 42, large: 64 };
 
 /** A word to tap, under its picture. A low tile has the picture beside it. */
-export function WordTile({ text, picture, size = 'usual', children, ...props }: Props): ReactElement {
+export function WordTile({ text, picture, size = 'usual', zoom = 1, children, ...props }: Props): ReactElement {
   return (
-    <Key corner={radius.chip} faceStyle={[styles.face, styles[size]]} {...props}>
-      {picture && <Picture {...picture} size={PICTURE_SIZES[size]} />}
-      <AppText variant={size === 'large' ? 'bigWord' : 'smallWord'} isCentered>
+    <Key
+      corner={radius.chip}
+      faceStyle={[styles.face, styles[size], size === 'large' && { minHeight: 80 * zoom, minWidth: 88 * zoom }]}
+      {...props}
+    >
+      {picture && <Picture {...picture} size={PICTURE_SIZES[size] * zoom} />}
+      <AppText variant={size === 'large' ? 'bigWord' : 'smallWord'} zoom={zoom} isCentered>
         {text ?? props.label}
       </AppText>
       {children}
@@ -28,5 +32,5 @@ const styles = StyleSheet.create({
   face: { paddingHorizontal: space.sm },
   low: { flexDirection: 'row', gap: space.xs },
   usual: {},
-  large: { minHeight: 80, minWidth: 96, paddingVertical: space.sm },
+  large: { paddingVertical: space.sm },
 });

@@ -34,7 +34,7 @@ function sky(width: number, height: number): Shape[] {
     const shape = outlined(cloud, colors.white, outline.thin / size);
     return placed(`translate(${spot.x * width} ${spot.y * height}) scale(${size})`, [shape]);
   });
-  return [...sun(width - Math.max(56 * scale, width * 0.1), Math.max(48 * scale, height * 0.26), scale), ...clouds];
+  return [...sun(width - Math.max(56 * scale, width * 0.1), 54 * scale, scale), ...clouds];
 }
 
 /** A row of hills between `foot` and `rise` above it. Its sides and bottom lie outside the box. */

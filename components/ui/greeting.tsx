@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
+import { Mascot } from '@/components/ui/mascot';
+import { surfaces } from '@/components/ui/surfaces';
+import { colors, outline, space } from '@/constants/theme';
+
+/** Twig waving beside a sign, as the title of a screen on the meadow. */
+export function Greeting({ title, size }: { title: string; size: number }): ReactElement {
+  return (
+    <View style={styles.greeting}>
+      <Mascot mood="waving" size={size} />
+      <View style={[surfaces.card, styles.sign]}>
+        <AppText role="heading" variant="title" isCentered>
+          {title}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  greeting: {
+    alignItems: 'center',
+    columnGap: space.xs,
+    flexDirection: 'row',
+    flexWrap: TEXT_SCALE > 1.3 ? 'wrap' : 'nowrap',
+    justifyContent: 'center',
+  },
+  sign: {
+    backgroundColor: colors.paleSun,
+    borderWidth: outline.thick,
+    flexShrink: 1,
+    maxWidth: '100%',
+    padding: space.sm,
+    paddingHorizontal: space.md,
+  },
+});
