@@ -12,7 +12,11 @@ const ES_MODULE_PACKAGES = [
 ];
 
 const common = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // jest-expo's own mock gives every digest as "", under which any PIN is right.
+    '^expo-crypto$': '<rootDir>/tests/support/fakes/expo-crypto.ts',
+  },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
   modulePathIgnorePatterns: ['<rootDir>/dist'],
 };

@@ -12,12 +12,15 @@ export type Sound = keyof typeof SOURCES;
 const SOUND_ON_KEY = 'soundOn';
 const players: Partial<Record<Sound, AudioPlayer>> = {};
 
-export function playSound(sound: Sound): void {
+async function replay(sound: Sound): Promise<void> {
   const player = (players[sound] ??= createAudioPlayer(SOURCES[sound]()));
-  player
-    .seekTo(0)
-    .then(() => player.play())
-    .catch(() => undefined);
+  await player.seekTo(0);
+  player.play();
+}
+
+/** Never throws: a chime follows a save, and its failure must not pass for the save's. */
+export function playSound(sound: Sound): void {
+  replay(sound).catch(() => undefined);
 }
 
 export function stopSounds(): void {

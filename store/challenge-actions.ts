@@ -17,7 +17,7 @@ function step(next: (round: Round | null, deal: Deal) => Round | null): Thunk<Pr
   return async (dispatch, getState, { random, newId }) => {
     const state = getState();
     const student = selectStudent(state);
-    if (!student || state.device.isBusy) return;
+    if (!student || (state.device.isBusy && state.student.round)) return;
     const dealer = { profileId: student.id, level: student.level, memory: state.student.memory, random, newId };
     const round = next(state.student.round, (outcomes) => dealSentence(dealer, outcomes));
     if (round !== state.student.round) await dispatch(keep({ round }));

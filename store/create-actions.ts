@@ -9,24 +9,25 @@ import { focusOn, type Focus } from '@/learning/create-focus';
 import { edited, openEditor, restarted, type Editor } from '@/learning/editor';
 import { ideaAfter } from '@/learning/ideas';
 import { timestamp } from '@/services/clock';
-import { writeBookmarks } from '@/services/database/bookmarks';
-import { writeDraft } from '@/services/database/drafts';
 import { findOwnSentence } from '@/services/database/sentence-lists';
 import { saveSentence, shareSentence } from '@/services/database/sentences';
 import { say } from '@/store/sound-actions';
 import { selectStudent, type Thunk } from '@/store/store';
 import { studentChanged } from '@/store/student-slice';
-import { inBackground, task } from '@/store/tasks';
+import { catchUp, keep, task } from '@/store/tasks';
 import type { SavedSentence } from '@/types/sentence';
 
 const RECENT_WORDS = 60;
 
 /** Opens a saved sentence, or else the new one in progress, wherever the student left it. */
 export function openWorkbench(saved?: SavedSentence): Thunk {
-  return (dispatch, getState, { newId }) => {
+  return (dispatch, getState, { newId, notices }) => {
     const { drafts, workbench } = getState().student;
     const draft = drafts.find(({ id, isEdit }) => (saved ? id === saved.id : !isEdit));
     if (draft && workbench?.id === draft.id) return void dispatch(studentChanged({ justSaved: null }));
+    // A Retry left from the last sentence's Save would save this one, finished or not.
+    notices.clear();
+    void dispatch(catchUp());
     const start = saved?.structure ?? blankSentence();
     const id = saved?.id ?? draft?.id ?? newId();
     const editor = openEditor(draft?.sentence ?? start);
@@ -36,17 +37,6 @@ export function openWorkbench(saved?: SavedSentence): Thunk {
 
 export function closeWorkbench(): Thunk {
   return (dispatch) => void dispatch(studentChanged({ workbench: null, justSaved: null }));
-}
-
-function storeDraft(id: string): Thunk<Promise<void>> {
-  return inBackground(async ({ database, profileId, state }) => {
-    const { drafts, recentWords } = state.student;
-    const draft = drafts.find((each) => each.id === id);
-    if (!draft) return;
-    await database.write((sql) =>
-      Promise.all([writeDraft(sql, profileId, draft), writeBookmarks(sql, profileId, { recentWords })]),
-    );
-  });
 }
 
 export function changeEditor(change: (editor: Editor) => Editor, usedWord?: string): Thunk<Promise<void>> {
@@ -63,8 +53,8 @@ export function changeEditor(change: (editor: Editor) => Editor, usedWord?: stri
     const recentWords = usedWord
       ? [...new Set([usedWord, ...student.recentWords])].slice(0, RECENT_WORDS)
       : student.recentWords;
-    dispatch(studentChanged({ workbench: { ...workbench, editor }, drafts, recentWords }));
-    await dispatch(storeDraft(id));
+    dispatch(studentChanged({ workbench: { ...workbench, editor } }));
+    await dispatch(keep({ drafts, recentWords }));
   };
 }
 
@@ -117,9 +107,9 @@ export function save(onSaved?: (text: string) => void): Thunk<Promise<void>> {
       await saveSentence(sql, { ...structure, id, profileId, text, level }, timestamp(clock));
       return (await findOwnSentence(sql, profileId, id))!;
     });
-    ifSameTurn(() => onSaved?.(text));
     const idea = ideaAfter(structure, student.level, random);
     show({ drafts: drafts.filter((draft) => draft.id !== id), justSaved: { sentence, idea } });
+    ifSameTurn(() => onSaved?.(text));
   });
 }
 

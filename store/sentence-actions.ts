@@ -1,7 +1,6 @@
 /** What a student does to a saved sentence. */
 import { NOTICES } from '@/constants/strings';
 import { deleteSentence, shareSentence, unshareSentence } from '@/services/database/sentences';
-import { share } from '@/services/sharing/share';
 import type { Shareable } from '@/services/sharing/shareable';
 import type { Thunk } from '@/store/store';
 import { inBackground, task } from '@/store/tasks';
@@ -23,7 +22,7 @@ export function setShared(id: string, isShared: boolean, onDone: () => void): Th
 
 /** Opens the system's share sheet. It can stay open for long, so it holds nothing else up. */
 export function shareOutside(content: Shareable): Thunk<Promise<void>> {
-  return inBackground(async ({ notices, ifSameTurn }) => {
+  return inBackground(async ({ share, notices, ifSameTurn }) => {
     if ((await share(content)) === 'unavailable') ifSameTurn(() => notices.tell(NOTICES.noSharing));
   }, NOTICES.shareFailed);
 }

@@ -1,20 +1,19 @@
-import { playSound, readSoundOn, stopSounds, writeSoundOn, type Sound } from '@/services/sounds';
-import { findLocalVoice, speakWith, stopSpeaking } from '@/services/speech';
+import type { Sound } from '@/services/sounds';
 import { deviceChanged } from '@/store/device-slice';
 import type { Thunk } from '@/store/store';
 import { inBackground } from '@/store/tasks';
 
 export function prepareSound(): Thunk<Promise<void>> {
-  return async (dispatch) => {
-    dispatch(deviceChanged({ soundOn: await readSoundOn() }));
-    dispatch(deviceChanged({ voice: await findLocalVoice() }));
+  return async (dispatch, _, { sounds, speech }) => {
+    dispatch(deviceChanged({ soundOn: await sounds.readSoundOn() }));
+    dispatch(deviceChanged({ voice: await speech.findLocalVoice() }));
   };
 }
 
 export function hush(): Thunk {
-  return (_, getState) => {
-    if (getState().device.voice) stopSpeaking();
-    stopSounds();
+  return (_, getState, { sounds, speech }) => {
+    if (getState().device.voice) speech.stopSpeaking();
+    sounds.stopSounds();
   };
 }
 
@@ -22,22 +21,22 @@ export function switchSound(soundOn: boolean): Thunk<Promise<void>> {
   return (dispatch) => {
     dispatch(deviceChanged({ soundOn }));
     dispatch(hush());
-    return dispatch(inBackground(() => writeSoundOn(soundOn)));
+    return dispatch(inBackground(({ sounds, state }) => sounds.writeSoundOn(state.device.soundOn)));
   };
 }
 
 /** What a tap asks to hear cuts in; what Twig says unasked waits its turn. */
 export function say(text: string, when: 'now' | 'next' = 'now'): Thunk {
-  return (_, getState) => {
+  return (_, getState, { speech }) => {
     const { soundOn, voice } = getState().device;
     if (!soundOn || !voice) return;
-    if (when === 'now') stopSpeaking();
-    speakWith(voice, text);
+    if (when === 'now') speech.stopSpeaking();
+    speech.speakWith(voice, text);
   };
 }
 
 export function play(sound: Sound): Thunk {
-  return (_, getState) => {
-    if (getState().device.soundOn) playSound(sound);
+  return (_, getState, { sounds }) => {
+    if (getState().device.soundOn) sounds.playSound(sound);
   };
 }

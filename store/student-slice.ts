@@ -16,6 +16,8 @@ export type StudentState = Bookmarks & {
   workbench: Workbench | null;
   /** What Create shows after Save. */
   justSaved: { sentence: SavedSentence; idea: string } | null;
+  /** A draft or a bookmark is on screen that could not be stored. */
+  hasUnstored: boolean;
 };
 
 const initialState: StudentState = {
@@ -24,6 +26,7 @@ const initialState: StudentState = {
   drafts: [],
   workbench: null,
   justSaved: null,
+  hasUnstored: false,
   round: null,
   memory: {},
   lessons: { done: [], skipped: false },

@@ -1,6 +1,7 @@
 /** How all stored work is done: for the turn that began it, once, and with Retry when it fails. */
 import { NOTICES } from '@/constants/strings';
 import { writeBookmarks, type Bookmarks } from '@/services/database/bookmarks';
+import { writeDraft } from '@/services/database/drafts';
 import type { Services } from '@/services/services';
 import { deviceChanged } from '@/store/device-slice';
 import type { AppDispatch, AppState, Thunk } from '@/store/store';
@@ -19,7 +20,8 @@ export type TaskContext = Services & {
 
 export type Work = (context: TaskContext) => Promise<void>;
 
-function run(work: Work, again: Thunk<Promise<void>>, failure: string): Thunk<Promise<void>> {
+/** Resolves to whether the work succeeded. */
+function run(work: Work, again: Thunk<Promise<void>>, failure: string): Thunk<Promise<boolean>> {
   return async (dispatch, getState, services) => {
     const state = getState();
     function ifSameTurn(effect: () => void): void {
@@ -28,15 +30,17 @@ function run(work: Work, again: Thunk<Promise<void>>, failure: string): Thunk<Pr
     const show = (change: Partial<StudentState>): void => ifSameTurn(() => dispatch(studentChanged(change)));
     try {
       await work({ ...services, state, profileId: state.student.profileId ?? '', dispatch, ifSameTurn, show });
+      return true;
     } catch {
       ifSameTurn(() => services.notices.offerRetry(failure, () => ifSameTurn(() => dispatch(again))));
+      return false;
     }
   };
 }
 
 /** For work that may overlap other work, and that is harmless to repeat. */
 export function inBackground(work: Work, failure: string = NOTICES.writeFailed): Thunk<Promise<void>> {
-  const thunk: Thunk<Promise<void>> = (dispatch) => dispatch(run(work, thunk, failure));
+  const thunk: Thunk<Promise<void>> = async (dispatch) => void (await dispatch(run(work, thunk, failure)));
   return thunk;
 }
 
@@ -47,22 +51,51 @@ export function task(work: Work, failure: string = NOTICES.writeFailed): Thunk<P
     if (isBusy) return;
     notices.clear();
     dispatch(deviceChanged({ isBusy: true }));
-    await dispatch(run(work, thunk, failure));
-    if (getState().device.turn === turn) dispatch(deviceChanged({ isBusy: false }));
+    const isDone = await dispatch(run(work, thunk, failure));
+    if (getState().device.turn !== turn) return;
+    dispatch(deviceChanged({ isBusy: false }));
+    if (isDone) await dispatch(catchUp());
   };
   return thunk;
 }
 
+type Kept = Partial<Bookmarks & Pick<StudentState, 'drafts'>>;
+
+async function store({ database, profileId, show }: TaskContext, { drafts = [], ...bookmarks }: Kept): Promise<void> {
+  try {
+    await database.write(async (sql) => {
+      for (const draft of drafts) await writeDraft(sql, profileId, draft);
+      await writeBookmarks(sql, profileId, bookmarks);
+    });
+  } catch (error) {
+    show({ hasUnstored: true });
+    throw error;
+  }
+}
+
+/**
+ * After a failed write, stores all that the student has on screen. A notice is soon dismissed or replaced, so this
+ * also follows their next change, their next task and the end of their turn.
+ */
+export function catchUp(): Thunk<Promise<void>> {
+  return inBackground(async (context) => {
+    const { device, student } = context.state;
+    // During a task the screen is behind the database. Storing it would undo a Check, or revive a saved draft.
+    if (!student.hasUnstored || device.isBusy) return;
+    const { drafts, round, memory, lessons, recentWords } = student;
+    context.notices.clear();
+    context.show({ hasUnstored: false });
+    await store(context, { drafts, round, memory, lessons, recentWords });
+  });
+}
+
 /** Shows a change at once and stores it behind. A retry stores whatever is current by then. */
-export function keep(change: Partial<Bookmarks>): Thunk<Promise<void>> {
-  const names = Object.keys(change) as (keyof Bookmarks)[];
-  return (dispatch) => {
+export function keep(change: Kept): Thunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { device, student } = getState();
     dispatch(studentChanged(change));
-    return dispatch(
-      inBackground(({ database, profileId, state }) => {
-        const current = Object.fromEntries(names.map((name) => [name, state.student[name]]));
-        return database.write((sql) => writeBookmarks(sql, profileId, current));
-      }),
-    );
+    if (student.hasUnstored && !device.isBusy) return dispatch(catchUp());
+    const drafts = change.drafts?.filter((draft) => !student.drafts.includes(draft));
+    await dispatch(run((context) => store(context, { ...change, drafts }), catchUp(), NOTICES.writeFailed));
   };
 }

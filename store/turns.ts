@@ -3,11 +3,12 @@ import { NOTICES } from '@/constants/strings';
 import { readWindow } from '@/services/database/attempts';
 import { readBookmarks } from '@/services/database/bookmarks';
 import { listDrafts } from '@/services/database/drafts';
-import { dismissLevelUp, getProfile, listProfiles } from '@/services/database/profiles';
+import { dismissLevelUp, listProfiles } from '@/services/database/profiles';
 import { areaEntered, deviceChanged, profileChanged, type Area } from '@/store/device-slice';
-import type { Thunk } from '@/store/store';
+import { hush } from '@/store/sound-actions';
+import { selectStudent, type Thunk } from '@/store/store';
 import { studentChanged } from '@/store/student-slice';
-import { task } from '@/store/tasks';
+import { catchUp, task } from '@/store/tasks';
 
 export function start(): Thunk<Promise<void>> {
   return async (dispatch, _, { database, pin, flags }) => {
@@ -19,6 +20,8 @@ export function start(): Thunk<Promise<void>> {
 
 export function enter(area: Area): Thunk {
   return (dispatch, _, { notices }) => {
+    void dispatch(catchUp());
+    dispatch(hush());
     notices.clear();
     dispatch(areaEntered(area));
   };
@@ -37,11 +40,14 @@ export function openStudent(profileId: string): Thunk<Promise<void>> {
 }
 
 export function acknowledgeLevelUp(): Thunk<Promise<void>> {
-  return task(async ({ database, profileId, dispatch }) => {
-    dispatch(
-      profileChanged(
-        await database.write((sql) => dismissLevelUp(sql, profileId).then(() => getProfile(sql, profileId))),
-      ),
-    );
+  return task(async ({ database, profileId, state, dispatch }) => {
+    const student = selectStudent(state);
+    if (!student) return;
+    try {
+      await database.write((sql) => dismissLevelUp(sql, profileId));
+    } finally {
+      // The overlay covers every way out, so it closes even on a full device. It then comes back after a restart.
+      dispatch(profileChanged({ ...student, levelUpPending: false }));
+    }
   });
 }

@@ -12,7 +12,7 @@ import type { Profile } from '@/types/profile';
 export async function readWindow(sql: Sql, profileId: string): Promise<AttemptWindow> {
   const rows = await selectRows(
     sql,
-    v.object({ first_try_correct: BooleanColumn }),
+    v.object({ first_try_correct: v.fallback(BooleanColumn, false) }),
     `SELECT first_try_correct FROM attempts
     WHERE profile_id = ? AND level_changes = (SELECT level_changes FROM profiles WHERE id = ?)
     ORDER BY seq DESC LIMIT ${WINDOW_SIZE}`,

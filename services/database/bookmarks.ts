@@ -36,6 +36,7 @@ export async function readBookmarks(sql: Sql, profileId: string): Promise<Bookma
 
 export async function writeBookmarks(sql: Sql, profileId: string, bookmarks: Partial<Bookmarks>): Promise<void> {
   const rows = Object.entries(bookmarks).map(([name, body]) => [profileId, name, JSON.stringify(body)]);
+  if (rows.length === 0) return;
   const values = rows.map(() => '(?, ?, ?)').join();
   await sql.runAsync(`INSERT OR REPLACE INTO bookmarks (profile_id, name, body) VALUES ${values}`, rows.flat());
 }

@@ -9,7 +9,8 @@ const VersionRows = v.tuple([v.object({ user_version: v.number() })]);
 /** Brings a freshly opened connection to the current format. On any failure the data stays as it was. */
 export async function prepareDatabase(sql: Sql, migrations: string[] = MIGRATIONS): Promise<Database> {
   // secure_delete overwrites a deleted student's rows, which would otherwise linger in the file.
-  await sql.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+  // Foreign keys stay off while migrating: rebuilding `profiles` would otherwise cascade into every table.
+  await sql.execAsync('PRAGMA foreign_keys = OFF; PRAGMA secure_delete = ON');
   const [{ user_version: version }] = v.parse(VersionRows, await sql.getAllAsync('PRAGMA user_version', []));
   if (version > migrations.length) {
     throw new StartupError('The data on this device comes from a newer version of the app. Update the app to open it.');
@@ -26,5 +27,6 @@ export async function prepareDatabase(sql: Sql, migrations: string[] = MIGRATION
         });
       });
   }
+  await sql.execAsync('PRAGMA foreign_keys = ON');
   return database;
 }

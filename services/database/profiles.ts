@@ -5,21 +5,25 @@ import { LEVELS } from '@/grammar/levels';
 import { cleanName, nameProblem } from '@/learning/student-name';
 import { dropBookmarks } from '@/services/database/bookmarks';
 import type { Sql } from '@/services/database/connection';
-import { BooleanColumn, selectRows } from '@/services/database/rows';
+import { BooleanColumn, selectRows, TextColumn } from '@/services/database/rows';
 import { AVATARS, type PaceMode, type Profile } from '@/types/profile';
 
 type Identity = Pick<Profile, 'id' | 'displayName' | 'avatar'>;
 
 export const AvatarColumn = v.fallback(v.picklist(AVATARS), AVATARS[0]);
 
+export const NameColumn = v.fallback(v.string(), 'Student');
+export const LevelColumn = v.fallback(v.picklist(LEVELS), 1);
+
+/** One damaged value must not hide a student, and all their work with them. */
 const ProfileRow = v.object({
   id: v.string(),
-  displayName: v.string(),
+  displayName: NameColumn,
   avatar: AvatarColumn,
-  level: v.picklist(LEVELS),
-  paceMode: v.picklist(['free', 'assigned']),
-  createdAt: v.string(),
-  levelUpPending: BooleanColumn,
+  level: LevelColumn,
+  paceMode: v.fallback(v.picklist(['free', 'assigned']), 'free'),
+  createdAt: TextColumn,
+  levelUpPending: v.fallback(BooleanColumn, false),
 });
 
 const SELECT_PROFILES = `

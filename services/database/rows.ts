@@ -7,6 +7,8 @@ export const BooleanColumn = v.pipe(
   v.transform((value) => value !== 0),
 );
 
+export const TextColumn = v.fallback(v.string(), '');
+
 export function jsonColumn<Schema extends v.GenericSchema>(
   schema: Schema,
 ): v.GenericSchema<string, v.InferOutput<Schema>> {

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 
 import type { Sql, SqlValue } from '@/services/database/connection';
-import { AvatarColumn } from '@/services/database/profiles';
-import { BooleanColumn, jsonColumn, parseStored, selectRows } from '@/services/database/rows';
+import { AvatarColumn, LevelColumn, NameColumn } from '@/services/database/profiles';
+import { BooleanColumn, jsonColumn, parseStored, selectRows, TextColumn } from '@/services/database/rows';
 import type { ListedSentence } from '@/types/sentence';
-import { LevelSchema, StoredSentenceSchema } from '@/types/sentence-schemas';
+import { StoredSentenceSchema } from '@/types/sentence-schemas';
 
 export type SentenceList = 'saved' | 'gallery' | 'myGallery' | 'moderation';
 
@@ -15,20 +15,21 @@ const LISTS: Record<SentenceList, { order: string; filter: string; isOwn: boolea
   moderation: { order: 'shared_order', filter: 'TRUE', isOwn: false },
 };
 
+/** A damaged row stays in its page: its text still shows, and a short page would be taken for the last. */
 const SentenceRow = v.object({
   id: v.string(),
   profileId: v.string(),
   tree: v.fallback(jsonColumn(v.unknown()), null),
   tense: v.unknown(),
   progressive: v.fallback(BooleanColumn, false),
-  text: v.string(),
-  level: LevelSchema,
+  text: TextColumn,
+  level: LevelColumn,
   shared: BooleanColumn,
-  hidden: BooleanColumn,
-  createdAt: v.string(),
-  updatedAt: v.string(),
+  hidden: v.fallback(BooleanColumn, true),
+  createdAt: TextColumn,
+  updatedAt: TextColumn,
   position: v.number(),
-  authorName: v.string(),
+  authorName: NameColumn,
   authorAvatar: AvatarColumn,
 });
 

@@ -34,7 +34,8 @@ type PinRecord = { pinHash: string; recoveryCode: string };
 
 export function createAdultPin(secrets: SecretStore, database: Database, clock: Clock): AdultPin {
   const lockout = createLockout(secrets, clock);
-  const recoveryHash = (): Promise<string | undefined> => database.read((sql) => readSetting(sql, 'recoveryHash'));
+  const recoveryHash = async (): Promise<string> =>
+    (await database.read((sql) => readSetting(sql, 'recoveryHash'))) ?? '';
   const isReadable = (): Promise<boolean> =>
     read().then(
       () => true,
@@ -54,7 +55,11 @@ export function createAdultPin(secrets: SecretStore, database: Database, clock: 
 
   return {
     isReadable,
-    isSetUp: async () => (await isReadable()) && (await recoveryHash()) !== undefined,
+    async isSetUp() {
+      // Set-up writes to two places. If it was cut short they disagree, and the code on show would reset nothing.
+      const record = await read().catch(() => undefined);
+      return record !== undefined && matchesHash(record.recoveryCode, await recoveryHash());
+    },
     async setUp(pin) {
       const code = newRecoveryCode();
       const hash = await saltedHash(code);
@@ -62,14 +67,18 @@ export function createAdultPin(secrets: SecretStore, database: Database, clock: 
       await write(pin, code);
       await database.write((sql) => writeSetting(sql, 'recoveryHash', hash));
     },
-    change: async (pin, typedCode) =>
-      write(pin, typedCode ? cleanRecoveryCode(typedCode) : (await read()).recoveryCode),
+    async change(pin, typedCode) {
+      if (typedCode === undefined) return write(pin, (await read()).recoveryCode);
+      const code = cleanRecoveryCode(typedCode);
+      if (!(await matchesHash(code, await recoveryHash()))) throw new Error('That is not the recovery code');
+      return write(pin, code);
+    },
     async tryPin(pin) {
       const { pinHash } = await read();
       return lockout.attempt(() => matchesHash(pin, pinHash));
     },
     async tryRecoveryCode(typed) {
-      const hash = (await recoveryHash()) ?? '';
+      const hash = await recoveryHash();
       return lockout.attempt(() => matchesHash(cleanRecoveryCode(typed), hash));
     },
     recoveryCode: async () => (await read()).recoveryCode,

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import type { Clock } from '@/services/clock';
 import { jsonColumn, parseStored } from '@/services/database/rows';
 import type { SecretStore } from '@/services/pin/secret-store';
+import { serial } from '@/services/serial';
 
 export const MOST_TRIES = 5;
 export const LOCK_MS = 5 * 60_000;
@@ -23,9 +24,15 @@ type Tries = { adultFailedTries: number; lockedUntil: number | null };
 const NO_TRIES: Tries = { adultFailedTries: 0, lockedUntil: null };
 
 export function createLockout(secrets: SecretStore, clock: Clock): Lockout {
+  // Overlapping tries would read the same count, and be counted as one.
+  const inTurn = serial();
   let latestEnd = Infinity;
+  let lastWritten = NO_TRIES;
 
-  const write = (tries: Tries): Promise<void> => secrets.setItem(KEY, JSON.stringify(tries));
+  async function write(tries: Tries): Promise<void> {
+    await secrets.setItem(KEY, JSON.stringify(tries));
+    lastWritten = tries;
+  }
 
   async function clear(): Promise<void> {
     await write(NO_TRIES);
@@ -34,8 +41,8 @@ export function createLockout(secrets: SecretStore, clock: Clock): Lockout {
 
   async function read(): Promise<Tries> {
     const schema = jsonColumn(v.object({ adultFailedTries: v.number(), lockedUntil: v.nullable(v.number()) }));
-    // A keystore that cannot decrypt this record must not also bar the recovery code.
-    const tries = parseStored(schema, await secrets.getItem(KEY).catch(() => null)) ?? NO_TRIES;
+    // A keystore that cannot decrypt this record must neither bar the recovery code nor give endless tries.
+    const tries = parseStored(schema, await secrets.getItem(KEY).catch(() => null)) ?? lastWritten;
     if (tries.lockedUntil === null) return tries;
 
     // Setting the clock back must not stretch a lock, so the end only ever moves nearer.
@@ -67,5 +74,9 @@ export function createLockout(secrets: SecretStore, clock: Clock): Lockout {
     return { kind: 'locked', msLeft: LOCK_MS };
   }
 
-  return { msLeft: async () => timeLeft(await read()), attempt, clear };
+  return {
+    msLeft: () => inTurn(() => read().then(timeLeft)),
+    attempt: (isRight) => inTurn(() => attempt(isRight)),
+    clear: () => inTurn(clear),
+  };
 }

@@ -20,3 +20,6 @@ export async function share(content: Shareable): Promise<ShareResult> {
   }
   return 'offered';
 }
+
+/** A browser shares from memory, and leaves no files. */
+export function removeSharedFiles(): void {}

@@ -1,0 +1,11 @@
+export type Serial = <T>(work: () => Promise<T>) => Promise<T>;
+
+/** Runs each piece of work after the one before it has ended, well or badly. */
+export function serial(): Serial {
+  let last: Promise<unknown> = Promise.resolve();
+  return (work) => {
+    const result = last.then(work);
+    last = result.catch(() => undefined);
+    return result;
+  };
+}
