@@ -1,10 +1,5 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
-import { installChromiumIfMissing } from '@/scripts/tools/chromium';
-import { distFolder } from '@/scripts/tools/dist-folder';
+import { prepareBrowserRun } from '@/scripts/tools/browser-run';
 import { run } from '@/scripts/tools/run';
 
-installChromiumIfMissing();
-if (!existsSync(path.join(distFolder, 'index.html'))) run('tsx', ['scripts/commands/build-web.ts']);
+prepareBrowserRun();
 run('playwright', ['test', ...process.argv.slice(2)]);
