@@ -59,3 +59,30 @@ export async function startClass(page: Page, ...students: Student[]): Promise<vo
   await leaveAdultArea(page);
   await pickStudent(page, students[0].name);
 }
+
+/** From a student's Home to another's. */
+export async function switchTo(page: Page, name: string): Promise<void> {
+  await tap(page, 'Switch student');
+  await pickStudent(page, name);
+}
+
+/** From the Profile Picker to the adult's page for a student. */
+export async function inspectStudent(page: Page, name: string): Promise<void> {
+  await openAdultArea(page);
+  await openStudentPage(page, name);
+}
+
+/** From the adult's page for a student to that student's Home. */
+export async function handBackTo(page: Page, name: string): Promise<void> {
+  await tap(page, 'Back');
+  await leaveAdultArea(page);
+  await pickStudent(page, name);
+}
+
+/** At the PIN pad, with all five tries left. */
+export async function enterWrongPins(page: Page, count: number): Promise<void> {
+  for (let tries = 1; tries <= count; tries++) {
+    await enterPin(page, '9999');
+    await page.getByText(tries < 5 ? new RegExp(`${5 - tries} tr(y|ies) left`) : 'locked for 5 minutes').waitFor();
+  }
+}

@@ -63,3 +63,10 @@ export async function playSentence(page: Page, isRight = true): Promise<void> {
   await tagSentence(page, isRight);
   await tap(page, 'Check', ...(isRight ? [] : ['Show me']), 'Next');
 }
+
+/** A right sentence with the fewest taps: each tag moves the selection on to the next word by itself. */
+export async function playQuickly(page: Page): Promise<void> {
+  await group(page, 'Tags').waitFor();
+  for (const tag of await solveSentence(page)) if (tag) await tagKey(page, tag).click();
+  await tap(page, 'Check', 'Next');
+}

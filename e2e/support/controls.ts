@@ -24,3 +24,16 @@ export async function tap(within: Page | Locator, ...names: (string | RegExp)[])
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).click();
 }
+
+export const dialog = (page: Page, title: string): Locator => page.getByRole('dialog', { name: title, exact: true });
+
+/** The rows of My Sentences or of the Gallery. */
+export const sentenceRows = (page: Page): Locator => button(page, /\. .*Level \d/);
+
+export async function openSentence(page: Page, sentence: string): Promise<void> {
+  await sentenceRows(page).filter({ hasText: sentence }).click();
+}
+
+export function labelsOf(found: Locator): Promise<string[]> {
+  return found.evaluateAll((elements) => elements.map((element) => element.getAttribute('aria-label') ?? ''));
+}

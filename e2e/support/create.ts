@@ -1,6 +1,7 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import { button, group, heading, tap } from '@/e2e/support/controls';
+import { wordFor } from '@/grammar/lexicon';
 
 export const liveSentence = (page: Page): Locator => group(page, 'Your sentence');
 export const drawerWord = (page: Page, word: string): Locator => button(group(page, 'Words'), word);
@@ -52,4 +53,23 @@ export async function buildLongestSentence(page: Page): Promise<void> {
   }
   await findWords(page, 'run');
   await chooseTense(page, 'Future progressive');
+}
+
+/** The live sentence's words, without the speaker icon that a device with a voice shows beside them. */
+export async function expectSentence(page: Page, sentence: string | RegExp): Promise<void> {
+  await expect(liveSentence(page).locator('[dir]:not([aria-hidden])')).toHaveText(sentence);
+}
+
+/** At Level 2, in an empty Create: "The big cat sees a bird." */
+export async function buildCatSeesBird(page: Page): Promise<void> {
+  await findWords(page, 'the');
+  await tap(page, 'Add adjective');
+  await findWords(page, 'big', 'cat', 'see');
+  if ((await treeNode(page, 'noun: empty').count()) === 0) await tap(page, 'Add object');
+  await findWords(page, 'a', 'bird');
+}
+
+/** Turns the drawer to the theme that holds a noun. */
+export async function openThemeOf(page: Page, noun: string): Promise<void> {
+  await tap(group(page, 'Word drawer'), wordFor('noun', noun).theme);
 }

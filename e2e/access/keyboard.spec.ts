@@ -1,0 +1,68 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { PIN } from '@/e2e/support/adult';
+import { chips, solveSentence, tagKey } from '@/e2e/support/challenge';
+import { button, dialog, group } from '@/e2e/support/controls';
+import { drawerWord, expectSentence } from '@/e2e/support/create';
+import { expect, test } from '@/e2e/support/test';
+
+const MOST_TABS = 80;
+
+async function tabTo(control: Locator): Promise<void> {
+  await expect(control).toBeEnabled();
+  const page = control.page();
+  const element = await control.elementHandle();
+  for (let tabs = 0; tabs < MOST_TABS; tabs++) {
+    if (await element!.evaluate((target) => target === document.activeElement)) return;
+    await page.keyboard.press('Tab');
+  }
+  throw new Error(`Tab never reaches ${control}`);
+}
+
+async function press(control: Locator, key = 'Enter'): Promise<void> {
+  await tabTo(control);
+  await expect(control).toHaveCSS('outline-style', 'solid');
+  await control.page().keyboard.press(key);
+}
+
+/** Types only if the field has taken the focus by itself. */
+async function typeInto(page: Page, field: string, typed: string): Promise<void> {
+  await expect(page.getByRole('textbox', { name: field })).toBeFocused();
+  await page.keyboard.type(typed);
+}
+
+test('the keyboard alone goes from PIN set-up to a saved sentence and a checked challenge', async ({ page }) => {
+  await page.goto('/');
+  await typeInto(page, 'PIN', PIN + PIN);
+  await press(button(page, 'Adult'));
+  await typeInto(page, 'PIN', PIN);
+  await press(button(page, 'Add student'));
+  await typeInto(page, 'Name', 'Sam\n');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await press(button(page, 'Leave the adult area'));
+  await press(button(page, 'Sam, Level 1'), 'Space');
+
+  await press(button(page, 'Create'));
+  await press(drawerWord(page, 'the'));
+  await press(button(page, 'Search'));
+  await typeInto(page, 'Word', 'dog\n');
+  await press(drawerWord(page, 'run'), 'Space');
+  await expectSentence(page, 'The dog runs.');
+  await press(button(page, /^Tense: /));
+  await expect(dialog(page, 'Tense')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(dialog(page, 'Tense')).toHaveCount(0);
+  await press(button(page, 'Save'));
+  await press(button(dialog(page, 'Saved!'), 'Done'));
+
+  await press(page.getByRole('tab', { name: 'Gallery' }));
+  await expect(group(page, 'Whose sentences')).toBeVisible();
+  await press(page.getByRole('tab', { name: 'Home' }));
+  await press(button(page, 'Challenge'));
+  for (const [index, tag] of (await solveSentence(page)).entries()) {
+    await press(chips(page).nth(index));
+    await press(tagKey(page, tag!));
+  }
+  await press(button(page, 'Check'));
+  await expect(button(page, /, correct$/)).toHaveCount(3);
+});

@@ -1,0 +1,66 @@
+import type { Page } from '@playwright/test';
+
+import { enterPin, enterWrongPins, leaveAdultArea, openAdultArea, PIN } from '@/e2e/support/adult';
+import { button, tap, text } from '@/e2e/support/controls';
+import { seedClass } from '@/e2e/support/seed';
+import { expect, test } from '@/e2e/support/test';
+
+async function noteRecoveryCode(page: Page): Promise<string> {
+  await openAdultArea(page);
+  const code = await text(page, /^\w{4}-\w{4}-\w{4}$/).innerText();
+  await leaveAdultArea(page);
+  return code;
+}
+
+async function enterCode(page: Page, code: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Recovery code' }).fill(code);
+  await tap(page, 'Continue');
+}
+
+async function expectOnlyPin(page: Page, pin: string): Promise<void> {
+  await expect(button(page, 'Add student')).toBeVisible();
+  await page.reload();
+  await tap(page, 'Adult');
+  await enterPin(page, PIN);
+  await expect(page.getByRole('alert')).toContainText('not the PIN');
+  await enterPin(page, pin);
+  await expect(button(page, /^Sam Level 1/)).toBeVisible();
+}
+
+test.beforeEach(({ page }) => seedClass(page, { name: 'Sam' }));
+
+test('after a change only the new PIN works', async ({ page }) => {
+  await openAdultArea(page);
+  await tap(page, 'Change PIN');
+  await enterPin(page, '5678' + '5678');
+  await expectOnlyPin(page, '5678');
+});
+
+test('the recovery code resets a forgotten PIN, and a wrong one uses up a try', async ({ page }) => {
+  const code = await noteRecoveryCode(page);
+  await tap(page, 'Adult');
+  await enterWrongPins(page, 2);
+  await page.reload();
+  await tap(page, 'Adult', 'Forgot the PIN?');
+  await enterCode(page, 'AAAA-AAAA-AAAA');
+  await expect(page.getByRole('alert')).toContainText('2 tries left');
+
+  await enterCode(page, code.toLowerCase().replaceAll('-', ' '));
+  await enterPin(page, '2580' + '2580');
+  await expectOnlyPin(page, '2580');
+});
+
+test('an unreadable PIN offers Retry or the recovery code, and never open set-up', async ({ page }) => {
+  const code = await noteRecoveryCode(page);
+  await page.evaluate(() => Object.keys(localStorage).forEach((key) => localStorage.setItem(key, '{"torn')));
+  await page.reload();
+  await expect(button(page, 'Sam, Level 1')).toBeVisible();
+  await tap(page, 'Adult', 'Retry');
+  await expect(page.getByText('The PIN cannot be read')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'PIN' })).toHaveCount(0);
+
+  await tap(page, 'Use the recovery code');
+  await enterCode(page, code);
+  await enterPin(page, '2580' + '2580');
+  await expectOnlyPin(page, '2580');
+});
