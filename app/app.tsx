@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { RootStack } from '@/app/root-stack';
 import { CrashGuard } from '@/components/startup/crash-guard';
 import { StartupMessage } from '@/components/startup/startup-message';
+import { ToastHost } from '@/components/ui/notice-host';
 import { Stage } from '@/components/ui/stage';
 import { useStartup } from '@/hooks/use-startup';
 
@@ -14,12 +15,13 @@ export function App(): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />
-      <Stage>
+      <Stage isMain>
         {startup.store ? (
           <Provider store={startup.store}>
             <CrashGuard>
               <RootStack />
             </CrashGuard>
+            <ToastHost />
           </Provider>
         ) : (
           startup.message !== undefined && <StartupMessage message={startup.message} onRetry={startup.retry} />

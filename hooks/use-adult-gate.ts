@@ -29,6 +29,11 @@ export function useAdultGate(): AdultGate {
   const dispatch = useAppDispatch();
   const [state, setState] = useState<GateState>({ step: { name: 'pin' }, lockedMs: 0 });
   const queue = useRef(Promise.resolve());
+  const isOnScreen = useRef(true);
+  useEffect(() => {
+    isOnScreen.current = true;
+    return () => void (isOnScreen.current = false);
+  }, []);
 
   const run = useCallback(
     (work: (pin: AdultPin) => Promise<Partial<GateState> | 'open'>): void => {
@@ -36,7 +41,11 @@ export function useAdultGate(): AdultGate {
       queue.current = queue.current
         .then(() => dispatch((_, __, { pin }) => work(pin)))
         .catch((): Partial<GateState> => ({ step: { name: 'unreadable' }, problem: undefined }))
-        .then((change) => (change === 'open' ? dispatch(enter('adult')) : setState((old) => ({ ...old, ...change }))));
+        .then((change) => {
+          if (change !== 'open') setState((old) => ({ ...old, ...change }));
+          // The adult may have gone while the keystore was answering.
+          else if (isOnScreen.current) dispatch(enter('adult'));
+        });
     },
     [dispatch],
   );

@@ -17,7 +17,8 @@ export function useAdultLock(onLock?: () => void): void {
       clearTimeout(timer);
       timer = setTimeout(lock, IDLE_LOCK_MS);
     });
-    const appState = AppState.addEventListener('change', (state) => state === 'background' && lock());
+    // iOS takes its app-switcher picture while the app is only inactive.
+    const appState = AppState.addEventListener('change', (state) => state !== 'active' && lock());
     return () => {
       clearTimeout(timer);
       stopListening();

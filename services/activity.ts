@@ -1,12 +1,10 @@
 /** Signs that someone is using the app, for the adult area's idle lock. */
+import { createSignal } from '@/services/signal';
 
-const listeners = new Set<() => void>();
+const activity = createSignal<void>(undefined);
+
+export const onActivity = activity.subscribe;
 
 export function noteActivity(): void {
-  for (const listener of listeners) listener();
-}
-
-export function onActivity(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+  activity.set();
 }

@@ -1,5 +1,7 @@
 import Toast from 'react-native-toast-message';
 
+import { createSignal } from '@/services/signal';
+
 export type Notices = {
   tell(text: string): void;
   /** Stays until it is retried or dismissed. */
@@ -7,8 +9,20 @@ export type Notices = {
   clear(): void;
 };
 
+/** Kept here and not in a toast, because it must outlast the dialog that it first shows in. */
+export const failure = createSignal<{ text: string; retry: () => void } | undefined>(undefined);
+
+let hasTold = false;
+
 export const notices: Notices = {
-  tell: (text) => Toast.show({ type: 'notice', text1: text }),
-  offerRetry: (text, retry) => Toast.show({ type: 'notice', text1: text, autoHide: false, props: { retry } }),
-  clear: () => Toast.hide(),
+  tell(text) {
+    hasTold = true;
+    Toast.show({ text1: text });
+  },
+  offerRetry: (text, retry) => failure.set({ text, retry }),
+  clear() {
+    failure.set(undefined);
+    if (hasTold) Toast.hide();
+    hasTold = false;
+  },
 };

@@ -5,7 +5,7 @@ import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
 import { CategoryLabel } from '@/components/ui/category-label';
 import { Key } from '@/components/ui/key';
 import { RESULT_FILLS, ResultMark, type Result } from '@/components/ui/result-mark';
-import { colors, radius, space } from '@/constants/theme';
+import { colors, space } from '@/constants/theme';
 import type { Tag, TaggedWord } from '@/grammar/tagging';
 
 type Props = {
@@ -27,11 +27,11 @@ export function WordChip({ word, isLast, tag, result, isSelected, zoom, onPress 
   return (
     <Key
       label={label}
-      corner={radius.chip}
+      corner="chip"
       fill={fill}
       isSelected={isSelected}
       // A wrong chip stays coral while it is the one to correct, and a heavy outline shows that it is selected.
-      faceStyle={[styles.face, isSelected && styles.selected]}
+      style={[styles.face, isSelected && styles.selected]}
       selectedFill={result && fill}
       onPress={onPress}
     >

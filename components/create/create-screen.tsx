@@ -7,6 +7,7 @@ import { EditTools } from '@/components/create/edit-tools';
 import { SavedDialog } from '@/components/create/saved-dialog';
 import { SentenceBar } from '@/components/create/sentence-bar';
 import { TreeCanvas, type CanvasHandle } from '@/components/create/tree-canvas';
+import { useDrawerActions } from '@/components/create/use-drawer-actions';
 import { useWordDrag } from '@/components/create/use-word-drag';
 import { WordDrawer } from '@/components/create/word-drawer';
 import { Tool } from '@/components/ui/button';
@@ -17,7 +18,6 @@ import { SoundSwitch } from '@/components/ui/sound-switch';
 import { surfaces } from '@/components/ui/surfaces';
 import { Window } from '@/components/ui/window';
 import { colors, space } from '@/constants/theme';
-import type { Entry } from '@/grammar/entries';
 import { clashingNodes, judge } from '@/grammar/rules/judge';
 import { wordSentence } from '@/grammar/wording';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -49,12 +49,11 @@ function Bench({ workbench }: { workbench: Workbench }): ReactElement {
   const clashingIds = clashingNodes(sentence, verdict);
   const { mend: fix, ...line } = createLine(editor, verdict);
 
-  function place(word: Entry, nodeId: string | undefined): void {
-    if (nodeId === undefined) return;
-    say(word.lemma);
-    void dispatch(edit({ type: 'place', nodeId, lexId: word.id }));
-  }
-  const { carried, finger, drag } = useWordDrag((word, point) => place(word, canvas.current?.nodeUnder(point)?.id));
+  const actions = useDrawerActions();
+  const { carried, finger, drag } = useWordDrag((word, point) => {
+    const node = canvas.current?.nodeUnder(point);
+    if (node) actions.place(word, node.id);
+  });
   const select = useCallback((id: string) => void dispatch(selectNode(id)), [dispatch]);
 
   function celebrate(text: string): void {
@@ -111,13 +110,7 @@ function Bench({ workbench }: { workbench: Workbench }): ReactElement {
             {!isWide && speech}
             {!isWide && tools}
           </View>
-          <WordDrawer
-            tree={sentence.tree}
-            focus={focus}
-            level={level}
-            drag={drag}
-            onPick={(word) => place(word, focus.nodeId)}
-          />
+          <WordDrawer level={level} drag={drag} actions={actions} />
         </Scroller>
       </Window>
       {carried && <CarriedWord word={carried} finger={finger} />}
@@ -131,6 +124,6 @@ const styles = StyleSheet.create({
   work: { flexGrow: 1 },
   beside: { flexDirection: 'row' },
   side: { gap: space.md, justifyContent: 'center', paddingVertical: space.xs, width: 380 },
-  under: { gap: space.xs, paddingBottom: 6 },
+  under: { gap: space.xs, paddingBottom: space.xs },
   inset: { paddingHorizontal: space.sm },
 });

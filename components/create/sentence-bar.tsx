@@ -39,7 +39,7 @@ export function SentenceBar({ wording, clashingIds, canSave, onSave }: Props): R
       <Tool
         label="Save"
         sign={<Icon name="checkmark" size={28} />}
-        corner={radius.button}
+        corner="button"
         fill={canSave ? colors.mint : undefined}
         disabled={!canSave}
         style={isWide ? styles.wideSave : styles.save}

@@ -40,11 +40,11 @@ export function TreeCanvas({
   ref,
 }: Props): ReactElement {
   const { scale } = useViewport();
-  const frame = useRef<View>(null);
+
   const drawing = useRef<View>(null);
   const across = useRef<ScrollView>(null);
   const down = useRef<ScrollView>(null);
-  const view = useSize(frame);
+  const [view, { ref: frame, onLayout }] = useSize();
   const layout = layOutTree(sentence, { hasPictures, isEditable: true });
   const { zoom, toggle } = useTreeZoom(layout, view);
 
@@ -73,7 +73,7 @@ export function TreeCanvas({
 
   const firstSlot = layout.nodes.find(({ node }) => isSlot(node))!;
   return (
-    <View ref={frame} style={styles.frame} onLayout={view.onLayout}>
+    <View ref={frame} style={styles.frame} onLayout={onLayout}>
       <Scroller ref={down} tabIndex={-1} style={StyleSheet.absoluteFill} contentContainerStyle={styles.grow}>
         <Scroller
           ref={across}

@@ -1,9 +1,13 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { SearchDialog } from '@/components/create/search-dialog';
 import { SlotMenu } from '@/components/create/slot-menu';
 import { RECENT, ThemeKeys } from '@/components/create/theme-keys';
+import type { DrawerActions } from '@/components/create/use-drawer-actions';
+import { useSlotOffer } from '@/components/create/use-slot-offer';
+import type { WordDrag } from '@/components/create/use-word-drag';
 import { WordShelf } from '@/components/create/word-shelf';
 import { Tool } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
@@ -11,48 +15,41 @@ import { Strip } from '@/components/ui/strip';
 import { colors, outline, space } from '@/constants/theme';
 import type { Category, Entry, Level } from '@/grammar/entries';
 import { findWordIn } from '@/grammar/lexicon';
-import { categoriesAt, optionalPartsAt, phraseAt } from '@/grammar/offers';
-import type { TreeNode } from '@/grammar/tree';
 import { themesAt } from '@/grammar/word-finding';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useAppSelector } from '@/hooks/use-store';
 import { useViewport } from '@/hooks/use-viewport';
-import { focusOnCategory, type Focus } from '@/learning/create-focus';
-import { edit, moveFocus } from '@/store/create-actions';
+import type { AppState } from '@/store/store';
 
-type Props = Pick<ComponentProps<typeof WordShelf>, 'drag' | 'onPick'> & { tree: TreeNode; focus: Focus; level: Level };
+type Props = { level: Level; drag: WordDrag; actions: DrawerActions };
 
-export function WordDrawer({ tree, focus, level, drag, onPick }: Props): ReactElement {
-  const dispatch = useAppDispatch();
+function recentWords({ student }: AppState, category: Category, level: Level): Entry[] {
+  return student.recentWords
+    .flatMap((id): Entry | [] => findWordIn(category, id) ?? [])
+    .filter(({ minLevel }) => minLevel <= level);
+}
+
+export function WordDrawer({ level, drag, actions }: Props): ReactElement {
   const { isShort } = useViewport();
-  const recentIds = useAppSelector(({ student }) => student.recentWords);
+  const { category, categories, parts } = useSlotOffer();
   const [pages, setPages] = useState<Partial<Record<Category, string>>>({});
   const [isSearching, setIsSearching] = useState(false);
 
-  const { nodeId, category } = focus;
-  const categories = categoriesAt(tree, nodeId);
-  const themes = themesAt(category, level);
+  const themes = useMemo(() => themesAt(category, level), [category, level]);
   const page = pages[category] ?? themes[0]?.title;
-  const recent = recentIds
-    .flatMap((id): Entry | [] => findWordIn(category, id) ?? [])
-    .filter(({ minLevel }) => minLevel <= level);
-  const words = page === RECENT ? recent : (themes.find(({ title }) => title === page)?.words ?? []);
-
-  const menu = (
-    <SlotMenu
-      categories={categories}
-      category={category}
-      parts={optionalPartsAt(phraseAt(tree, nodeId)!, level)}
-      onCategory={(next) => dispatch(moveFocus(focusOnCategory(tree, focus, next)))}
-      onAdd={(part) => dispatch(edit({ type: 'add', nodeId, part }))}
-    />
-  );
-  const search = <Tool label="Search" sign={<Icon name="search" />} onPress={() => setIsSearching(true)} />;
   const hasThemes = themes.length > 1;
+  const hasRecent = useAppSelector((state) => recentWords(state, category, level).length > 0);
+  const words = useAppSelector(
+    (state) =>
+      (page === RECENT ? recentWords(state, category, level) : themes.find(({ title }) => title === page)?.words) ?? [],
+    shallowEqual,
+  );
+
+  const search = <Tool label="Search" sign={<Icon name="search" />} onPress={() => setIsSearching(true)} />;
   const themeKeys = hasThemes && (
     <ThemeKeys
       themes={themes}
       page={page}
-      hasRecent={recent.length > 0}
+      hasRecent={hasRecent}
       onPage={(title) => setPages({ ...pages, [category]: title })}
     />
   );
@@ -60,24 +57,30 @@ export function WordDrawer({ tree, focus, level, drag, onPick }: Props): ReactEl
   return (
     <View role="group" aria-label="Word drawer" style={styles.drawer}>
       <Strip label="Slot menu">
-        {menu}
+        <SlotMenu
+          categories={categories}
+          category={category}
+          parts={parts}
+          onCategory={actions.showCategory}
+          onAdd={actions.add}
+        />
         {(isShort || !hasThemes) && search}
         {isShort && themeKeys}
       </Strip>
       {!isShort && hasThemes && (
-        <Strip label="Themes">
+        <Strip key={category} label="Themes">
           {search}
           {themeKeys}
         </Strip>
       )}
-      <WordShelf words={words} isTall={!isShort && !hasThemes} drag={drag} onPick={onPick} />
+      <WordShelf words={words} isTall={!isShort && !hasThemes} drag={drag} onPick={actions.place} />
       {isSearching && (
         <SearchDialog
           categories={[category, ...categories.filter((other) => other !== category)]}
           level={level}
           onPick={(word) => {
             setIsSearching(false);
-            onPick(word);
+            actions.place(word);
           }}
           onClose={() => setIsSearching(false)}
         />
@@ -92,6 +95,6 @@ const styles = StyleSheet.create({
     borderTopColor: colors.ink,
     borderTopWidth: outline.thick,
     gap: space.xs,
-    paddingVertical: 6,
+    paddingVertical: space.xs,
   },
 });

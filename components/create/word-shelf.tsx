@@ -8,7 +8,7 @@ import { TEXT_SCALE } from '@/components/ui/app-text';
 import { RoundButton } from '@/components/ui/button';
 import { textWidth } from '@/components/ui/text-width';
 import { WordTile } from '@/components/ui/word-tile';
-import { fontSize, space, target } from '@/constants/theme';
+import { fontSize, outline, space, target } from '@/constants/theme';
 import type { Entry } from '@/grammar/entries';
 import { useViewport } from '@/hooks/use-viewport';
 import { wordPicture } from '@/learning/pictures';
@@ -22,6 +22,8 @@ type Props = {
   onPick: (word: Entry) => void;
 };
 
+const shownText = ({ lemma }: Entry): string => (lemma === 'a' ? 'a / an' : lemma);
+
 const LEAST_TILE_WIDTH = 82;
 const FEW_WORDS = 2;
 const FEW_WORDS_HEIGHT_SHARE = 0.6;
@@ -32,12 +34,12 @@ export function WordShelf({ words, isTall, drag, onPick }: Props): ReactElement 
   const { width, isShort } = useViewport();
   const list = useRef<FlashListRef<Entry[]>>(null);
   const usualRows = isShort || TEXT_SCALE > 1.3 ? 1 : 2;
-  const rowHeight = Math.round(26 * TEXT_SCALE) + (isShort ? 34 : 54) + space.xs;
-  const height = usualRows * rowHeight + (isTall ? target.child + space.xs : 0) - space.xs;
+  const rowHeight = Math.round(26 * TEXT_SCALE) + (isShort ? 36 : 54) + space.xs;
+  const height = usualRows * rowHeight + (isTall ? target.child + outline.lip + space.xs : 0) - space.xs;
   const isFew = isTall && words.length <= FEW_WORDS;
   const rows = isFew ? 1 : usualRows;
   const tileHeight = isFew ? height * FEW_WORDS_HEIGHT_SHARE : (height + space.xs) / rows - space.xs;
-  const zoom = isFew ? 2 : 1;
+  const zoom = isFew ? 2 / TEXT_SCALE : 1;
   const columns = Array.from({ length: Math.ceil(words.length / rows) }, (_, index) =>
     words.slice(index * rows, (index + 1) * rows),
   );
@@ -49,12 +51,13 @@ export function WordShelf({ words, isTall, drag, onPick }: Props): ReactElement 
     list.current?.scrollToOffset({ offset: Math.max(0, offset), animated: true });
   }
 
-  function renderColumn({ item: column }: { item: Entry[] }): ReactElement {
+  function renderColumn({ item: column, index }: { item: Entry[]; index: number }): ReactElement {
     const widest = Math.max(
-      ...column.map(({ lemma, picture }) => textWidth(lemma, fontSize.heading) + (isShort && picture ? 36 : 0)),
+      ...column.map((word) => textWidth(shownText(word), fontSize.heading) + (isShort && word.picture ? 36 : 0)),
     );
     return (
       <View
+        key={index}
         style={[
           styles.column,
           isFew && styles.middle,
@@ -65,11 +68,11 @@ export function WordShelf({ words, isTall, drag, onPick }: Props): ReactElement 
           <WordTile
             key={row}
             label={word.lemma}
-            text={word.category === 'article' && word.lemma === 'a' ? 'a / an' : undefined}
+            text={shownText(word)}
             picture={wordPicture(word.id)}
             size={isShort ? 'low' : 'usual'}
             zoom={zoom}
-            style={{ height: tileHeight }}
+            style={{ height: tileHeight - outline.lip }}
             onPointerDown={() => drag.touch(word)}
             onTouchStart={() => drag.touch(word)}
             onPress={() => !drag.isDragging() && onPick(word)}
@@ -79,7 +82,7 @@ export function WordShelf({ words, isTall, drag, onPick }: Props): ReactElement 
     );
   }
 
-  const arrows = hasMouse() && !isFew && (
+  const arrows = hasMouse() && words.length > FEW_WORDS && (
     <View style={[styles.arrows, rows === 1 && styles.arrowsInLine]}>
       <RoundButton label="Earlier words" icon="chevron-back" repeats onPress={() => page(-1)} />
       <RoundButton label="More words" icon="chevron-forward" repeats onPress={() => page(1)} />
@@ -90,16 +93,22 @@ export function WordShelf({ words, isTall, drag, onPick }: Props): ReactElement 
     <View style={[styles.shelf, { height }]}>
       <GestureDetector gesture={drag.gesture} touchAction="pan-x">
         <View collapsable={false} role="group" aria-label="Words" style={styles.list}>
-          <FlashList
-            ref={list}
-            contentContainerStyle={styles.content}
-            data={columns}
-            drawDistance={LEAST_TILE_WIDTH}
-            horizontal
-            maintainVisibleContentPosition={{ disabled: true }}
-            renderItem={renderColumn}
-            showsHorizontalScrollIndicator={false}
-          />
+          {words.length <= FEW_WORDS ? (
+            <View style={[styles.content, styles.few]}>
+              {columns.map((item, index) => renderColumn({ item, index }))}
+            </View>
+          ) : (
+            <FlashList
+              ref={list}
+              contentContainerStyle={styles.content}
+              data={columns}
+              drawDistance={LEAST_TILE_WIDTH}
+              horizontal
+              maintainVisibleContentPosition={{ disabled: true }}
+              renderItem={renderColumn}
+              showsHorizontalScrollIndicator={false}
+            />
+          )}
         </View>
       </GestureDetector>
       {arrows}
@@ -111,6 +120,7 @@ const styles = StyleSheet.create({
   shelf: { flexDirection: 'row' },
   list: { flex: 1 },
   content: { paddingHorizontal: space.sm },
+  few: { flexDirection: 'row', justifyContent: 'center' },
   column: { gap: space.xs, paddingRight: space.xs },
   middle: { justifyContent: 'center' },
   arrows: { alignItems: 'center', gap: space.xs, justifyContent: 'space-evenly', paddingHorizontal: space.xs },

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -30,10 +30,8 @@ export function HomeScreen(): ReactElement {
   const { level } = useStudent();
   const { top, left, right } = useSafeAreaInsets();
   const { isWide } = useViewport();
-  const outdoors = useRef<View>(null);
-  const hub = useRef<View>(null);
-  const scene = useSize(outdoors);
-  const buttons = useSize(hub);
+  const [scene, measureScene] = useSize();
+  const [buttons, measureButtons] = useSize();
   const switchStudent = (): void => dispatch(enter('picker'));
   useHardwareBack(switchStudent);
 
@@ -54,7 +52,7 @@ export function HomeScreen(): ReactElement {
         </View>
         <LessonOffer style={isWide && styles.half} />
       </View>
-      <View ref={outdoors} style={styles.outdoors} onLayout={scene.onLayout}>
+      <View style={styles.outdoors} {...measureScene}>
         {scene.width > 0 && (
           <Meadow width={scene.width} height={scene.height} groundHeight={buttons.height + FOOTING} />
         )}
@@ -64,7 +62,7 @@ export function HomeScreen(): ReactElement {
             <LevelTree level={level} size={treeSize} />
           </View>
         )}
-        <View ref={hub} style={styles.hub} onLayout={buttons.onLayout}>
+        <View style={styles.hub} {...measureButtons}>
           <HubButton label="Create" picture="pencil" fill={colors.sun} onPress={() => openCreate()} />
           <HubButton label="Challenge" picture="trophy" fill={artColors.pink} onPress={challenge} />
           <HubButton

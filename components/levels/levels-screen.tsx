@@ -43,7 +43,7 @@ export function LevelsScreen(): ReactElement {
               <Key
                 label={`Level ${level}: ${title}. ${text}`}
                 fill={fill}
-                faceStyle={styles.stop}
+                style={styles.stop}
                 onPress={() => navigation.navigate('Level', { level })}
               >
                 <LevelTree level={level} size={TREE_SIZE} />

@@ -26,8 +26,7 @@ export function LessonCardView({ card, isTurned, isPointedAt, onPress }: Props):
     <Key
       label={result ? `${faceText(face)}, ${result}` : faceText(face)}
       fill={result && RESULT_FILLS[result]}
-      style={styles.card}
-      faceStyle={[styles.face, isUpright && styles.upright]}
+      style={[styles.card, styles.face, isUpright && styles.upright]}
       onPress={onPress}
     >
       <View style={[surfaces.centered, { height: pictureSize, width: 1.5 * pictureSize }]}>

@@ -33,8 +33,7 @@ export function PracticeTiles({ title, plans }: { title: string; plans: Practice
             label={PLANS[plan].title}
             sign={<Picture name={PLANS[plan].picture} size={44} />}
             fill={plan === 'mixed' ? colors.mint : undefined}
-            style={[styles.tile, plan === 'mixed' && styles.wholeRow]}
-            faceStyle={styles.face}
+            style={[styles.tile, plan === 'mixed' && styles.wholeRow, styles.face]}
             onPress={() => navigation.navigate('Practice', { plan })}
           />
         ))}

@@ -60,8 +60,7 @@ export function PickerScreen(): ReactElement {
           <Key
             key={id}
             label={`${displayName}, Level ${level}`}
-            style={{ width: tileWidth }}
-            faceStyle={styles.tile}
+            style={[{ width: tileWidth }, styles.tile]}
             onPress={() => dispatch(openStudent(id))}
           >
             <AvatarBadge avatar={avatar} size={isFew ? 76 * growth : 52} />

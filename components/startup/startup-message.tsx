@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Outdoors } from '@/components/ui/outdoors';
 import { surfaces } from '@/components/ui/surfaces';
+import { APP_NAME } from '@/constants/strings';
 
 type Props = { message: string; action?: string; onRetry?: () => void };
 
@@ -13,6 +15,9 @@ export function StartupMessage({ message, action = 'Try again', onRetry }: Props
   return (
     <Outdoors>
       <View role="alert" style={[surfaces.card, styles.card]}>
+        <AppText role="heading" variant="strong" isSoft isCentered>
+          {APP_NAME}
+        </AppText>
         <EmptyState mood="oops" message={message}>
           {onRetry && <Button label={action} icon="refresh" tone="main" onPress={onRetry} />}
         </EmptyState>

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import { targetOf, type PlacedNode, type TreeLayout } from '@/components/tree/tree-layout';
 import { TreeNodeView } from '@/components/tree/tree-node-view';
 import { Appear } from '@/components/ui/appear';
+import { Drawing } from '@/components/ui/art/drawing';
+import { line } from '@/components/ui/art/shapes';
 import { artColors, duration } from '@/constants/theme';
 import { categoryOf, isSlot } from '@/grammar/tree';
 
@@ -22,6 +23,8 @@ export type TreeDrawingProps = {
   children?: ReactNode;
 };
 
+const BRANCH_WIDTH = 4;
+
 function Branches({
   layout: { width, height },
   nodes,
@@ -31,24 +34,8 @@ function Branches({
   nodes: PlacedNode[];
   zoom: number;
 }): ReactElement {
-  return (
-    <Svg
-      aria-hidden
-      width={width * zoom}
-      height={height * zoom}
-      viewBox={`0 0 ${width} ${height}`}
-      style={styles.layer}
-    >
-      <Path
-        d={nodes.map(({ branch }) => branch).join('')}
-        fill="none"
-        stroke={artColors.bark}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-        strokeWidth={4}
-      />
-    </Svg>
-  );
+  const branches = line(nodes.map(({ branch }) => branch).join(''), BRANCH_WIDTH, artColors.bark);
+  return <Drawing shapes={[branches]} width={width} height={height} scale={zoom} />;
 }
 
 /** The one drawing of a tree. Labels are native text over SVG branches, so they keep their font in a shared image. */

@@ -20,8 +20,7 @@ export function CategoryKey({ category, children, ...props }: Props): ReactEleme
     <Key
       label={category}
       accessibilityHint={PARTS_OF_SPEECH[category].question}
-      style={isSmall ? styles.smallKey : styles.key}
-      faceStyle={isUpright ? styles.upright : styles.face}
+      style={[isSmall ? styles.smallKey : styles.key, isUpright ? styles.upright : styles.face]}
       {...props}
     >
       <CategoryShape category={category} size={isSmall ? 24 : 32 * zoom} />

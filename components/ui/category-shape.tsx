@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
-import { oval } from '@/components/ui/art/shapes';
-import { categoryColors, colors } from '@/constants/theme';
+import { Drawing } from '@/components/ui/art/drawing';
+import { outlined, oval } from '@/components/ui/art/shapes';
+import { categoryColors } from '@/constants/theme';
 import type { Category } from '@/grammar/entries';
 
 type CategoryShapeProps = { category: Category; size: number };
+
+const SIDE = 24;
 
 /** After Montessori's grammar symbols. Size tells the triangles and the circles apart where color cannot. */
 const paths: Record<Category, string> = {
@@ -21,19 +22,11 @@ const paths: Record<Category, string> = {
 
 export function CategoryShape({ category, size }: CategoryShapeProps): ReactElement {
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={styles.shape}>
-      <Path
-        d={paths[category]}
-        fill={categoryColors[category]}
-        stroke={colors.ink}
-        strokeWidth={1.3}
-        strokeLinejoin="round"
-      />
-    </Svg>
+    <Drawing
+      shapes={[outlined(paths[category], categoryColors[category], 1.3)]}
+      width={SIDE}
+      height={SIDE}
+      scale={size / SIDE}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  // The web would squeeze it in a crowded row.
-  shape: { flexShrink: 0 },
-});

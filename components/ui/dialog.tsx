@@ -9,6 +9,7 @@ import { Scroller } from '@/components/ui/scroller';
 import { Stage } from '@/components/ui/stage';
 import { surfaces } from '@/components/ui/surfaces';
 import { colors, measure, outline, radius, space } from '@/constants/theme';
+import { notices } from '@/services/notices';
 
 type Props = {
   title: string;
@@ -55,11 +56,17 @@ export function Dialog({ title, onClose, isPinned, footer, children }: Props): R
 type ConfirmProps = { title: string; message: string; action: string; onConfirm: () => void; onClose: () => void };
 
 export function ConfirmDialog({ title, message, action, onConfirm, onClose }: ConfirmProps): ReactElement {
+  // A Retry left over from a failed attempt would still do what is now cancelled.
+  function cancel(): void {
+    notices.clear();
+    onClose();
+  }
+
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog title={title} onClose={cancel}>
       <AppText>{message}</AppText>
       <Button label={action} icon="trash" tone="danger" onPress={onConfirm} />
-      <Button label="Cancel" onPress={onClose} />
+      <Button label="Cancel" onPress={cancel} />
     </Dialog>
   );
 }

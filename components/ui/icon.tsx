@@ -1,16 +1,22 @@
-import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
 import glyphs from '@/assets/generated/icon-glyphs.json';
 import { colors, fontFamily } from '@/constants/theme';
 
-/** The Ionicons that `constants/icons.json` lists. */
+/** The Ionicons that `constants/icons.json` lists, which the asset build takes from @expo/vector-icons. */
 export type IconName = keyof typeof glyphs;
-
-const Ionicons = createIconSet(glyphs, fontFamily.icons, require('@/assets/generated/ionicons.ttf'));
 
 type Props = { name: IconName; size?: number; color?: string };
 
 export function Icon({ name, size = 24, color = colors.ink }: Props): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={color} />;
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.icon, { color, fontSize: size, lineHeight: size }]}>
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: fontFamily.icons, includeFontPadding: false, userSelect: 'none' },
+});

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
 
-import { Paths } from '@/components/ui/art/drawing';
+import { Drawing } from '@/components/ui/art/drawing';
 import { meadowScene } from '@/components/ui/art/meadow-scene';
 import { artColors } from '@/constants/theme';
 
@@ -12,14 +11,11 @@ type MeadowProps = { width: number; height: number; groundHeight: number };
 export function Meadow({ width, height, groundHeight }: MeadowProps): ReactElement {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.sky]}>
-      <Svg width={width} height={height} style={styles.scene}>
-        <Paths shapes={meadowScene({ width, height }, groundHeight)} />
-      </Svg>
+      <Drawing shapes={meadowScene({ width, height }, groundHeight)} width={width} height={height} scale={1} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  sky: { backgroundColor: artColors.daySky, overflow: 'hidden', pointerEvents: 'none' },
-  scene: { bottom: 0, position: 'absolute' },
+  sky: { backgroundColor: artColors.daySky, justifyContent: 'flex-end', overflow: 'hidden', pointerEvents: 'none' },
 });

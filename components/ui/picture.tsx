@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { pictures } from '@/assets/generated/pictures';
-import type { Illustration } from '@/learning/pictures';
+import { Bitmap } from '@/components/ui/art/bitmap';
 
-type Props = Pick<Illustration, 'name'> & { isMany?: boolean; size: number };
+type Props = { name: string; isMany?: boolean; size: number };
 
 /** Where each of three copies sits, as shares of the picture's size. */
 const CROWD = [
@@ -14,27 +14,19 @@ const CROWD = [
 ];
 const CROWD_SCALE = 0.7;
 
-/** The word beside it says what it shows, so screen readers skip it. */
 export function Picture({ name, isMany, size }: Props): ReactElement {
   const source = pictures[name];
-  if (!isMany)
-    return <Image aria-hidden alt="" fadeDuration={0} source={source} style={{ height: size, width: size }} />;
-  const side = size * CROWD_SCALE;
+  if (!isMany) return <Bitmap source={source} size={size} />;
   return (
-    <View aria-hidden style={{ height: size, width: size * (0.8 + CROWD_SCALE) }}>
+    <View style={{ height: size, width: size * (0.8 + CROWD_SCALE) }}>
       {CROWD.map(({ left, top }) => (
-        <Image
+        <Bitmap
           key={left}
-          alt=""
-          fadeDuration={0}
           source={source}
-          style={[styles.copy, { height: side, left: left * size, top: top * size, width: side }]}
+          size={size * CROWD_SCALE}
+          place={{ position: 'absolute', left: left * size, top: top * size }}
         />
       ))}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  copy: { position: 'absolute' },
-});

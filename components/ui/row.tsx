@@ -37,9 +37,9 @@ export function Row({ leading, title, isSentence, detail, trailing, isSelected, 
   return (
     <Key
       label={detail ? `${title} ${detail}` : title}
-      corner={radius.chip}
+      corner="chip"
       isSelected={isSelected}
-      faceStyle={styles.row}
+      style={styles.row}
       onPress={onPress}
     >
       {content}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
 import { Key } from '@/components/ui/key';
-import { radius, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 
 type Props<Value> = {
   label: string;
@@ -21,10 +21,9 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
         <Key
           key={option.label}
           label={option.label}
-          corner={radius.chip}
+          corner="chip"
           isSelected={option.value === value}
-          style={styles.option}
-          faceStyle={styles.face}
+          style={[styles.option, styles.face]}
           onPress={() => onChange(option.value)}
         >
           {option.value === value && <Icon name="checkmark" size={18} />}

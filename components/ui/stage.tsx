@@ -1,19 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { NoticeHost } from '@/components/ui/notice-host';
+import { FailureHost } from '@/components/ui/notice-host';
 import { surfaces } from '@/components/ui/surfaces';
 import { TapShield } from '@/components/ui/tap-shield';
 import { useViewport } from '@/hooks/use-viewport';
 
 /** Fills the window, enlarged on a whiteboard. The app has one, and so has each dialog, which lies above it. */
-export function Stage({ children }: { children: ReactNode }): ReactElement {
+export function Stage({ isMain, children }: { isMain?: boolean; children: ReactNode }): ReactElement {
   const { width, height, scale } = useViewport();
   return (
-    <View style={styles.window}>
+    <View role={isMain ? 'main' : undefined} style={styles.window}>
       <View style={scale > 1 ? [styles.enlarged, { width, height, transform: [{ scale }] }] : surfaces.fill}>
         {children}
-        <NoticeHost />
+        <FailureHost />
         <TapShield scale={scale} />
       </View>
     </View>

@@ -5,32 +5,23 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { createSignal } from '@/services/signal';
+
 type Area = { x: number; y: number; width: number; height: number };
 
 const SHIELD_MS = 400;
-const listeners = new Set<() => void>();
+const shielded = createSignal<Area | undefined>(undefined);
 
-let shielded: Area | undefined;
 let timer: ReturnType<typeof setTimeout> | undefined;
-
-function publish(area: Area | undefined): void {
-  shielded = area;
-  for (const listener of listeners) listener();
-}
-
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
 
 export function shield(area: Area | undefined): void {
   clearTimeout(timer);
-  timer = setTimeout(publish, SHIELD_MS, undefined);
-  publish(area);
+  timer = setTimeout(shielded.set, SHIELD_MS, undefined);
+  shielded.set(area);
 }
 
 export function TapShield({ scale }: { scale: number }): ReactElement | null {
-  const area = useSyncExternalStore(subscribe, () => shielded);
+  const area = useSyncExternalStore(shielded.subscribe, shielded.get);
   if (!area) return null;
   const place = { left: area.x / scale, top: area.y / scale, width: area.width / scale, height: area.height / scale };
   return (

@@ -5,7 +5,7 @@ import { mascotPoses } from '@/components/ui/art/mascot-poses';
 import { canvas, flat, outlined, oval, placed, type Shape } from '@/components/ui/art/shapes';
 import { artColors, colors } from '@/constants/theme';
 import type { OutputFile } from '@/scripts/assets/output';
-import { svgMarkup } from '@/scripts/assets/svg-markup';
+import { svgMarkup } from '@/components/ui/art/svg-markup';
 
 type AppIcon = { name: string; pixels: number; shapes: Shape[]; background?: string };
 

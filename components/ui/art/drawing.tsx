@@ -1,26 +1,26 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
-import { canvas, type Shape } from '@/components/ui/art/shapes';
+import type { Shape } from '@/components/ui/art/shapes';
 
-export function Paths({ shapes }: { shapes: Shape[] }): ReactElement {
-  return (
-    <G strokeLinecap="round" strokeLinejoin="round">
-      {shapes.map((shape, index) => (
-        <Path key={index} {...shape} />
-      ))}
-    </G>
-  );
-}
+/** `width` and `height` are the drawing's own units, and `scale` makes them dp. */
+export type DrawingProps = { shapes: Shape[]; width: number; height: number; scale: number };
 
-/** A square decoration, which screen readers skip. */
-export function Drawing({ shapes, size }: { shapes: Shape[]; size: number }): ReactElement {
+/** A decoration, which screen readers skip. */
+export function Drawing({ shapes, width, height, scale }: DrawingProps): ReactElement {
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <Svg width={size} height={size} viewBox={`0 0 ${canvas} ${canvas}`}>
-        <Paths shapes={shapes} />
-      </Svg>
-    </View>
+    <Svg
+      aria-hidden
+      pointerEvents="none"
+      width={width * scale}
+      height={height * scale}
+      viewBox={`0 0 ${width} ${height}`}
+    >
+      <G strokeLinecap="round" strokeLinejoin="round">
+        {shapes.map((shape, index) => (
+          <Path key={index} {...shape} />
+        ))}
+      </G>
+    </Svg>
   );
 }

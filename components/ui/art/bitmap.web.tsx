@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import type { BitmapProps } from '@/components/ui/art/bitmap';
+
+/** react-native-web's Image is three elements, and renders again for each step of loading. */
+export function Bitmap({ source, size, place }: BitmapProps): ReactElement {
+  // On the web Metro gives an asset as its address.
+  const { uri } = source as unknown as { uri: string };
+  return (
+    <img
+      alt=""
+      decoding="async"
+      height={size}
+      src={uri}
+      style={{ flexShrink: 0, pointerEvents: 'none', position: 'relative', ...place }}
+      width={size}
+    />
+  );
+}
