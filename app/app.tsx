@@ -4,6 +4,7 @@ import { Provider } from 'react-redux';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RootStack } from '@/app/root-stack';
+import { useWarmUp } from '@/app/use-warm-up';
 import { CrashGuard } from '@/components/startup/crash-guard';
 import { StartupMessage } from '@/components/startup/startup-message';
 import { ToastHost } from '@/components/ui/notice-host';
@@ -12,6 +13,7 @@ import { useStartup } from '@/hooks/use-startup';
 
 export function App(): ReactElement {
   const startup = useStartup();
+  useWarmUp(startup.store !== undefined);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />

@@ -3,7 +3,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { HomeTabs } from '@/app/home-tabs';
-import { useWarmUp } from '@/app/use-warm-up';
 import { AdultGateScreen } from '@/components/adult/adult-gate-screen';
 import { AdultScreen } from '@/components/adult/adult-screen';
 import { ChangePinScreen } from '@/components/adult/change-pin-screen';
@@ -40,7 +39,7 @@ function AdultLock(): null {
  */
 export function RootStack(): ReactElement {
   const dispatch = useAppDispatch();
-  useWarmUp();
+
   const area = useAppSelector(({ device }) => device.area);
   return (
     <NavigationContainer theme={THEME} documentTitle={{ formatter: () => APP_NAME }}>

@@ -4,29 +4,41 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { HomeTabs } from '@/app/home-tabs';
+import { RootStack } from '@/app/root-stack';
+import { PickerScreen } from '@/components/profiles/picker-screen';
+import { Key } from '@/components/ui/key';
+import { Scroller } from '@/components/ui/scroller';
 import { generateSentence } from '@/grammar/generator/generate';
 import { ALL_WORDS } from '@/grammar/lexicon';
 
-const PAUSE_MS = 60;
+type Plan = { pause: number; steps: (() => unknown)[] };
 
-/** Naming an import is what runs its module. These are the slow ones, in the order that a child meets them. */
-const STEPS: (() => unknown)[] = [
-  () => HomeTabs,
-  () => ALL_WORDS,
-  () => useSharedValue,
-  () => GestureDetector,
-  () => FlashList,
-  () => generateSentence(1, Math.random),
-];
+const WHILE_THE_DATABASE_OPENS: Plan = { pause: 0, steps: [() => RootStack, () => [PickerScreen, Key, Scroller]] };
 
-/** Loads, while the first screen is being read, what would otherwise slow the first tap on Create or Challenge. */
-export function useWarmUp(): void {
+const WHILE_THE_FIRST_SCREEN_IS_READ: Plan = {
+  pause: 100,
+  steps: [
+    () => HomeTabs,
+    () => ALL_WORDS,
+    () => useSharedValue,
+    () => GestureDetector,
+    () => FlashList,
+    () => generateSentence(1, Math.random),
+  ],
+};
+
+/**
+ * Metro runs a module when it is first named. That keeps the start quick, but would slow the first visit to each
+ * screen, so the slow modules are named here in idle moments, with a pause between for taps.
+ */
+export function useWarmUp(isOpen: boolean): void {
   useEffect(() => {
-    let timer = setTimeout(run, PAUSE_MS, 0);
+    const { pause, steps } = isOpen ? WHILE_THE_FIRST_SCREEN_IS_READ : WHILE_THE_DATABASE_OPENS;
+    let timer = setTimeout(run, pause, 0);
     function run(step: number): void {
-      STEPS[step]();
-      if (step + 1 < STEPS.length) timer = setTimeout(run, PAUSE_MS, step + 1);
+      steps[step]();
+      if (step + 1 < steps.length) timer = setTimeout(run, pause, step + 1);
     }
     return () => clearTimeout(timer);
-  }, []);
+  }, [isOpen]);
 }

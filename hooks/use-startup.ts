@@ -1,8 +1,7 @@
-import { loadAsync } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useCallback, useEffect, useState } from 'react';
 
-import { fontFamily } from '@/constants/theme';
+import { loadFonts } from '@/services/fonts';
 import { openServices } from '@/services/services';
 import { StartupError } from '@/services/startup-error';
 import { prepareSound } from '@/store/sound-actions';
@@ -18,14 +17,10 @@ const UNKNOWN_CAUSE = 'The stored work could not be opened. In a browser, privat
 void preventAutoHideAsync();
 
 async function openStore(onWait: () => void): Promise<AppStore> {
-  const fonts = loadAsync({
-    [fontFamily.word]: require('@/assets/generated/andika.ttf'),
-    [fontFamily.note]: require('@/assets/generated/kalam.ttf'),
-    [fontFamily.icons]: require('@/assets/generated/ionicons.ttf'),
-  });
-  const store = createStore(await openServices(onWait));
   // The system's fonts will do if ours fail to load.
-  await Promise.all([store.dispatch(start()), fonts.catch(() => undefined)]);
+  const fonts = loadFonts().catch(() => undefined);
+  const store = createStore(await openServices(onWait));
+  await Promise.all([store.dispatch(start()), fonts]);
   void store.dispatch(prepareSound());
   return store;
 }

@@ -1,6 +1,6 @@
-import Toast from 'react-native-toast-message';
 
 import { createSignal } from '@/services/signal';
+import { Toast } from '@/services/toast';
 
 export type Notices = {
   tell(text: string): void;

@@ -12,6 +12,7 @@ import { surfaces } from '@/components/ui/surfaces';
 import { Page } from '@/components/ui/window';
 import { colors, target } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useFirstScreenful } from '@/hooks/use-first-screenful';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useQuery } from '@/hooks/use-query';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -19,12 +20,15 @@ import { groupedRecoveryCode } from '@/services/pin/recovery-code';
 import type { TaskContext } from '@/store/tasks';
 import { enter } from '@/store/turns';
 
+const ROWS_IN_VIEW = 12;
+
 const loadRecoveryCode = ({ pin }: TaskContext): Promise<string> => pin.recoveryCode();
 
 export function AdultScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const profiles = useAppSelector(({ device }) => device.profiles);
+  const shown = useFirstScreenful(profiles, ROWS_IN_VIEW);
   const [recoveryCode] = useQuery(loadRecoveryCode);
   const [isAdding, setIsAdding] = useState(false);
   const leave = (): void => dispatch(enter('picker'));
@@ -39,7 +43,7 @@ export function AdultScreen(): ReactElement {
     >
       <Section title="Students">
         {profiles.length === 0 && <EmptyState mood="waving" message="No students yet. Add the first one below." />}
-        {profiles.map(({ id, avatar, displayName, level, paceMode }) => (
+        {shown.map(({ id, avatar, displayName, level, paceMode }) => (
           <Row
             key={id}
             leading={<AvatarBadge avatar={avatar} size={target.adult} />}

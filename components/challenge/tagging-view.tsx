@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Reveal } from '@/components/challenge/reveal';
 import { WordChip } from '@/components/challenge/word-chip';
-import { Button } from '@/components/ui/button';
+import { TEXT_SCALE } from '@/components/ui/app-text';
+import { Tool } from '@/components/ui/button';
 import { CategoryKey } from '@/components/ui/category-key';
 import { DrillFrame } from '@/components/ui/drill-frame';
 import { HearButton } from '@/components/ui/hear-button';
+import { Icon } from '@/components/ui/icon';
 import { MascotSays } from '@/components/ui/mascot-says';
 import { resultOf } from '@/components/ui/result-mark';
 import { SentenceScene } from '@/components/ui/scene';
@@ -35,7 +37,7 @@ export function TaggingView({ round }: { round: Round }): ReactElement {
   const { item, phase, tags } = round;
   const isRevealed = phase === 'revealed';
   const hasScene = item.level === 1 && !isRevealed && !isShort;
-  const isCrowded = isShort || item.tokens.length > FEW_WORDS;
+  const isCrowded = isShort || TEXT_SCALE > 1 || item.tokens.length > FEW_WORDS;
   const hearButton = <HearButton text={textOf(item.tokens)} />;
 
   // A selection belongs to one phase of one sentence; a new phase starts at its first waiting word.
@@ -63,7 +65,17 @@ export function TaggingView({ round }: { round: Round }): ReactElement {
       scrollKey={moment}
       isStepDone={phase !== 'tagging'}
       onClose={navigation.goBack}
-      speech={<MascotSays {...challengeLine(round, selected)} size={isShort ? 48 : 72} />}
+      speech={
+        <MascotSays
+          {...challengeLine(round, selected)}
+          size={isShort || phase === 'correcting' ? 48 : 72}
+          action={
+            phase === 'correcting' && (
+              <Tool label="Show me" sign={<Icon name="eye" />} onPress={() => dispatch(skipCorrection())} />
+            )
+          }
+        />
+      }
       canGoOn={isRevealed || canCheck(round)}
       onCheck={isRevealed ? undefined : () => dispatch(check(cheer))}
       onNext={() => dispatch(nextSentence())}
@@ -109,9 +121,6 @@ export function TaggingView({ round }: { round: Round }): ReactElement {
           ))}
         </View>
       )}
-      {phase === 'correcting' && (
-        <Button label="Show me" icon="eye" style={styles.skip} onPress={() => dispatch(skipCorrection())} />
-      )}
     </DrillFrame>
   );
 }
@@ -120,5 +129,4 @@ const styles = StyleSheet.create({
   sentence: { gap: space.md, padding: space.sm, paddingVertical: space.md },
   chips: { alignItems: 'center', rowGap: space.md },
   prose: { columnGap: 6, justifyContent: 'flex-start', rowGap: space.md },
-  skip: { alignSelf: 'center' },
 });

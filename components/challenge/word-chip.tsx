@@ -53,7 +53,7 @@ export function WordChip({ word, isLast, tag, result, isSelected, zoom, onPress 
 }
 
 const styles = StyleSheet.create({
-  face: { minWidth: 80, paddingBottom: space.xs, paddingHorizontal: space.sm },
+  face: { maxWidth: '100%', minWidth: 80, paddingBottom: space.xs, paddingHorizontal: space.sm },
   selected: { borderWidth: 4, paddingBottom: space.xs - 2, paddingHorizontal: space.sm - 2, marginTop: -2 },
   tag: { justifyContent: 'center' },
 });

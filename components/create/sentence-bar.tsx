@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TEXT_SCALE } from '@/components/ui/app-text';
 import { Tool } from '@/components/ui/button';
 import { Hearable } from '@/components/ui/hearable';
 import { Icon } from '@/components/ui/icon';
@@ -23,7 +24,7 @@ export function SentenceBar({ wording, clashingIds, canSave, onSave }: Props): R
   return (
     <View style={styles.bar}>
       <View role="group" aria-label="Your sentence" aria-live="polite" style={[surfaces.outlined, styles.sentence]}>
-        <Scroller style={{ maxHeight: isShort ? 64 : 92 }} contentContainerStyle={styles.text}>
+        <Scroller style={{ maxHeight: (isShort ? 70 : 96) * TEXT_SCALE }} contentContainerStyle={styles.text}>
           <Hearable text={canSave ? text : undefined}>
             <WordedText
               variant={variant}

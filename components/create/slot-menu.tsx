@@ -8,6 +8,7 @@ import { STRUCTURES } from '@/constants/strings';
 import { colors } from '@/constants/theme';
 import type { Category } from '@/grammar/entries';
 import type { OptionalPart } from '@/grammar/offers';
+import { useViewport } from '@/hooks/use-viewport';
 
 type Props = {
   categories: Category[];
@@ -29,6 +30,7 @@ const PART_NAMES: Record<OptionalPart, { name: string; caption?: string }> = {
 
 /** What the selected slot takes, and the optional slots that its phrase can grow. */
 export function SlotMenu({ categories, category, parts, onCategory, onAdd }: Props): ReactElement {
+  const style = useViewport().isWide ? styles.wideTab : styles.tab;
   return (
     <>
       {categories.map((each) => (
@@ -38,7 +40,7 @@ export function SlotMenu({ categories, category, parts, onCategory, onAdd }: Pro
           sign={<CategoryShape category={each} size={26} />}
           isSelected={each === category}
           selectedFill={colors.paleSky}
-          style={styles.tab}
+          style={style}
           onPress={() => onCategory(each)}
         />
       ))}
@@ -57,7 +59,7 @@ export function SlotMenu({ categories, category, parts, onCategory, onAdd }: Pro
             caption={caption}
             sign={sign}
             fill={colors.paleMint}
-            style={styles.tab}
+            style={style}
             onPress={() => onAdd(part)}
           />
         );
@@ -67,6 +69,7 @@ export function SlotMenu({ categories, category, parts, onCategory, onAdd }: Pro
 }
 
 const styles = StyleSheet.create({
-  tab: { flexGrow: 1, maxWidth: 380 },
+  tab: { flexGrow: 1 },
+  wideTab: { minWidth: 84 },
   sign: { alignItems: 'center', flexDirection: 'row' },
 });

@@ -6,6 +6,7 @@ import type { Point } from '@/components/create/use-word-drag';
 import { TreeDrawing } from '@/components/tree/tree-drawing';
 import { layOutTree, nodeAt, targetOf } from '@/components/tree/tree-layout';
 import { useTreeZoom } from '@/components/tree/use-tree-zoom';
+import { TEXT_SCALE } from '@/components/ui/app-text';
 import { Appear } from '@/components/ui/appear';
 import { Icon } from '@/components/ui/icon';
 import { Scroller } from '@/components/ui/scroller';
@@ -60,11 +61,13 @@ export function TreeCanvas({
   const selected = targetOf(layout.nodes.find(({ node }) => node.id === selectedId) ?? layout.nodes[0], zoom);
   const x = layout.width * zoom > view.width ? Math.max(0, selected.left + (selected.width - view.width) / 2) : 0;
   const y = layout.height * zoom > view.height ? Math.max(0, selected.top + (selected.height - view.height) / 2) : 0;
+  const overflows =
+    view.width > 0 && Math.max(layout.width * zoom - view.width, layout.height * zoom - view.height) > 0;
   useEffect(() => {
-    if (view.width === 0) return;
+    if (!overflows) return;
     across.current?.scrollTo({ x, animated: false });
     down.current?.scrollTo({ y, animated: false });
-  }, [x, y, view.width]);
+  }, [x, y, overflows]);
 
   function removeAt(point: Point): void {
     const node = nodeUnder(point);
@@ -117,7 +120,7 @@ export function TreeCanvas({
 }
 
 const styles = StyleSheet.create({
-  frame: { backgroundColor: colors.paper, flex: 1, minHeight: 150 },
+  frame: { backgroundColor: colors.paper, flex: 1, minHeight: 140 * TEXT_SCALE },
   grow: { flexGrow: 1 },
   corner: { left: space.xs, position: 'absolute', top: space.xs },
   arrow: {

@@ -29,7 +29,8 @@ function recentWords({ student }: AppState, category: Category, level: Level): E
 }
 
 export function WordDrawer({ level, drag, actions }: Props): ReactElement {
-  const { isShort } = useViewport();
+  const { isShort, isWide } = useViewport();
+  const isOneRow = isShort || isWide;
   const { category, categories, parts } = useSlotOffer();
   const [pages, setPages] = useState<Partial<Record<Category, string>>>({});
   const [isSearching, setIsSearching] = useState(false);
@@ -56,7 +57,7 @@ export function WordDrawer({ level, drag, actions }: Props): ReactElement {
 
   return (
     <View role="group" aria-label="Word drawer" style={styles.drawer}>
-      <Strip label="Slot menu">
+      <Strip label="Slot menu" startsOverWith={category}>
         <SlotMenu
           categories={categories}
           category={category}
@@ -64,16 +65,16 @@ export function WordDrawer({ level, drag, actions }: Props): ReactElement {
           onCategory={actions.showCategory}
           onAdd={actions.add}
         />
-        {(isShort || !hasThemes) && search}
-        {isShort && themeKeys}
+        {(isOneRow || !hasThemes) && search}
+        {isOneRow && themeKeys}
       </Strip>
-      {!isShort && hasThemes && (
-        <Strip key={category} label="Themes">
+      {!isOneRow && hasThemes && (
+        <Strip label="Themes" startsOverWith={category}>
           {search}
           {themeKeys}
         </Strip>
       )}
-      <WordShelf words={words} isTall={!isShort && !hasThemes} drag={drag} onPick={actions.place} />
+      <WordShelf words={words} isTall={!isOneRow && !hasThemes} drag={drag} onPick={actions.place} />
       {isSearching && (
         <SearchDialog
           categories={[category, ...categories.filter((other) => other !== category)]}

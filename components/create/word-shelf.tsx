@@ -26,7 +26,8 @@ const shownText = ({ lemma }: Entry): string => (lemma === 'a' ? 'a / an' : lemm
 
 const LEAST_TILE_WIDTH = 82;
 const FEW_WORDS = 2;
-const FEW_WORDS_HEIGHT_SHARE = 0.6;
+const FEW_WORDS_ZOOM = 1.8;
+const FEW_WORDS_HEIGHT = 120;
 const PAGE_SHARE = 0.6;
 
 /** The drawer's words, in columns that scroll sideways. A mouse cannot drag a list along, so it gets arrows. */
@@ -36,15 +37,17 @@ export function WordShelf({ words, isTall, drag, onPick }: Props): ReactElement 
   const usualRows = isShort || TEXT_SCALE > 1.3 ? 1 : 2;
   const rowHeight = Math.round(26 * TEXT_SCALE) + (isShort ? 36 : 54) + space.xs;
   const height = usualRows * rowHeight + (isTall ? target.child + outline.lip + space.xs : 0) - space.xs;
-  const isFew = isTall && words.length <= FEW_WORDS;
+  const isFew = usualRows > 1 && words.length <= FEW_WORDS && words[0]?.category === 'article';
   const rows = isFew ? 1 : usualRows;
-  const tileHeight = isFew ? height * FEW_WORDS_HEIGHT_SHARE : (height + space.xs) / rows - space.xs;
-  const zoom = isFew ? 2 / TEXT_SCALE : 1;
+  const tileHeight = isFew ? FEW_WORDS_HEIGHT : (height + space.xs) / rows - space.xs;
+  const zoom = isFew ? FEW_WORDS_ZOOM : 1;
   const columns = Array.from({ length: Math.ceil(words.length / rows) }, (_, index) =>
     words.slice(index * rows, (index + 1) * rows),
   );
 
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [words]);
+  useEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [words]);
 
   function page(direction: 1 | -1): void {
     const offset = (list.current?.getAbsoluteLastScrollOffset() ?? 0) + direction * width * PAGE_SHARE;

@@ -16,25 +16,36 @@ export function StudentCard({ onSwitch }: { onSwitch: () => void }): ReactElemen
   const { avatar, displayName, level } = useStudent();
   return (
     <View style={[surfaces.card, styles.card]}>
-      <View style={styles.top}>
-        <AvatarBadge avatar={avatar} size={target.child} />
+      <View style={surfaces.row}>
+        <AvatarBadge avatar={avatar} size={target.adult} />
         <View style={styles.name}>
-          <AppText role="heading" variant="heading" style={styles.heading}>
+          <AppText role="heading" variant="heading">
             {displayName}
           </AppText>
           <LevelBadge level={level} />
         </View>
+      </View>
+      <View style={styles.bottom}>
+        <View style={styles.progress}>
+          <LevelProgress />
+        </View>
         <SoundSwitch />
         <Tool label="Switch student" caption="Switch" sign={<Icon name="people" />} onPress={onSwitch} />
       </View>
-      <LevelProgress />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderWidth: outline.thick, gap: space.sm, padding: space.md },
-  top: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  name: { alignItems: 'flex-start', flexBasis: 68 * TEXT_SCALE, flexGrow: 1, flexShrink: 1, gap: 2 },
-  heading: { maxWidth: '100%' },
+  card: { borderWidth: outline.thick, gap: 0, paddingHorizontal: space.md, paddingVertical: space.sm },
+  name: {
+    alignItems: 'center',
+    columnGap: space.sm,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  bottom: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, justifyContent: 'flex-end' },
+  progress: { flexBasis: 130 * TEXT_SCALE, flexGrow: 1, flexShrink: 1 },
 });

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   tabs: {
     alignSelf: 'center',
     flexDirection: 'row',
-    flexWrap: TEXT_SCALE > 1 ? 'wrap' : 'nowrap',
+    flexWrap: 'wrap',
     maxWidth: measure.column,
     padding: space.xs,
     width: '100%',
@@ -65,10 +65,12 @@ const styles = StyleSheet.create({
     borderColor: colors.clear,
     borderRadius: radius.button,
     borderWidth: outline.thin,
+    // Large text makes two rows of two.
+    flexBasis: TEXT_SCALE > 1.2 ? 75 * TEXT_SCALE : 'auto',
     flexGrow: 1,
     minHeight: target.child,
     minWidth: target.child,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 2,
   },
   selected: { backgroundColor: colors.sun, borderColor: colors.ink },
   pressed: { backgroundColor: colors.mist },

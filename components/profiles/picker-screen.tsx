@@ -13,23 +13,26 @@ import { surfaces } from '@/components/ui/surfaces';
 import { NOTICES } from '@/constants/strings';
 import { measure, outline, space } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useFirstScreenful } from '@/hooks/use-first-screenful';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useViewport } from '@/hooks/use-viewport';
 import { openStudent } from '@/store/turns';
 
 /** Up to this many students get large tiles; a class gets small ones, so that more fit without scrolling. */
 const FEW = 6;
+const LEAST_ROW_HEIGHT = 170;
 
 export function PickerScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const profiles = useAppSelector(({ device }) => device.profiles);
-  const { width, zoom } = useViewport();
+  const { width, height, zoom } = useViewport();
   const isFew = profiles.length <= FEW;
   const growth = isFew ? zoom : 1;
   const room = Math.min(width - 2 * space.md, measure.wideColumn);
   const columns = Math.max(1, Math.floor(room / ((isFew ? 140 : 112) * growth * TEXT_SCALE)));
   const tileWidth = Math.floor((room + space.sm) / columns) - space.sm - 1;
+  const shown = useFirstScreenful(profiles, columns * Math.ceil(height / LEAST_ROW_HEIGHT));
   const adultButton = (
     <Button
       label="Adult"
@@ -56,7 +59,7 @@ export function PickerScreen(): ReactElement {
       <View style={styles.corner}>{adultButton}</View>
       <Greeting title="Who are you?" size={(isFew ? 112 : 80) * growth} />
       <View style={[surfaces.wrap, styles.tiles]}>
-        {profiles.map(({ id, avatar, displayName, level }) => (
+        {shown.map(({ id, avatar, displayName, level }) => (
           <Key
             key={id}
             label={`${displayName}, Level ${level}`}

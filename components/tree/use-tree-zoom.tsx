@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { TreeLayout } from '@/components/tree/tree-layout';
 import { RoundButton } from '@/components/ui/button';
 
-const ZOOM_STEPS = [1.5, 1.25];
+const ZOOM_STEPS = [1.5, 1.35, 1.2];
 const WORTH_FITTING = 0.85;
 
 type Room = { width: number; height: number };

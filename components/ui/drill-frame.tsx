@@ -1,5 +1,5 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
@@ -9,6 +9,7 @@ import { SoundSwitch } from '@/components/ui/sound-switch';
 import { surfaces } from '@/components/ui/surfaces';
 import { Window } from '@/components/ui/window';
 import { measure, space } from '@/constants/theme';
+import { useScrollReset } from '@/hooks/use-scroll-reset';
 
 type Props = {
   title: string;
@@ -30,9 +31,7 @@ type Props = {
 /** The one frame of Challenge, the lessons and practice. */
 export function DrillFrame(props: Props): ReactElement {
   const { title, step, stepCount, isStepDone, scrollKey, onClose, speech, canGoOn, onCheck, onNext, children } = props;
-  const page = useRef<ScrollView>(null);
-  useEffect(() => page.current?.scrollTo({ y: 0, animated: false }), [step, isStepDone, scrollKey]);
-
+  const page = useScrollReset(`${step} ${isStepDone} ${scrollKey}`);
   const button = (
     <Button
       label={onCheck ? 'Check' : 'Next'}
@@ -44,7 +43,7 @@ export function DrillFrame(props: Props): ReactElement {
   );
   return (
     <Window title={title} onBack={onClose} action={<SoundSwitch />} footer={button}>
-      <Scroller ref={page} contentContainerStyle={[surfaces.column, styles.content]}>
+      <Scroller {...page} contentContainerStyle={[surfaces.column, styles.content]}>
         <View style={surfaces.row}>
           <View style={surfaces.fill}>
             <ProgressBar

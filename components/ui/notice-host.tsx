@@ -1,7 +1,7 @@
 import { useEffect, useId, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import type { ToastConfig } from 'react-native-toast-message';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button, RoundButton } from '@/components/ui/button';
@@ -9,6 +9,7 @@ import { surfaces } from '@/components/ui/surfaces';
 import { colors, measure, space } from '@/constants/theme';
 import { failure, notices } from '@/services/notices';
 import { createSignal } from '@/services/signal';
+import { Toast } from '@/services/toast';
 
 /** The app's own host, then any dialog's. Only the last is in view. */
 const hosts = createSignal<string[]>([]);

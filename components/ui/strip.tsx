@@ -3,17 +3,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { Scroller } from '@/components/ui/scroller';
 import { space } from '@/constants/theme';
+import { useScrollReset } from '@/hooks/use-scroll-reset';
 
-type Props = { label: string; wraps?: boolean; children: ReactNode };
+type Props = {
+  label: string;
+  wraps?: boolean;
+  /** When this changes, the row scrolls back to its start. */
+  startsOverWith?: string;
+  children: ReactNode;
+};
 
 /** A row of keys that scrolls sideways, or wraps where there is room for that. */
-export function Strip({ label, wraps, children }: Props): ReactElement {
+export function Strip({ label, wraps, startsOverWith, children }: Props): ReactElement {
+  const row = useScrollReset(startsOverWith);
   return (
     <View role="group" aria-label={label} style={wraps && [styles.row, styles.wrapping]}>
       {wraps ? (
         children
       ) : (
-        <Scroller horizontal tabIndex={-1} contentContainerStyle={styles.row}>
+        <Scroller {...row} horizontal tabIndex={-1} contentContainerStyle={styles.row}>
           {children}
         </Scroller>
       )}
