@@ -1,5 +1,5 @@
 /** Each audit lists what is wrong with the screen as it stands. */
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 export async function axeFaults(page: Page): Promise<string[]> {

@@ -2,18 +2,20 @@ import type { Locator, Page } from '@playwright/test';
 
 import { PIN } from '@/e2e/support/adult';
 import { chips, solveSentence, tagKey } from '@/e2e/support/challenge';
-import { button, dialog, group } from '@/e2e/support/controls';
-import { drawerWord, expectSentence } from '@/e2e/support/create';
+import { button, dialog, group, sentenceRows, tap } from '@/e2e/support/controls';
+import { drawerWord, expectSentence, findWords, openThemeOf } from '@/e2e/support/create';
+import { startAs } from '@/e2e/support/seed';
 import { expect, test } from '@/e2e/support/test';
+import { wordsAt } from '@/grammar/lexicon';
+import { themesAt } from '@/grammar/word-finding';
 
 const MOST_TABS = 80;
 
 async function tabTo(control: Locator): Promise<void> {
   await expect(control).toBeEnabled();
   const page = control.page();
-  const element = await control.elementHandle();
   for (let tabs = 0; tabs < MOST_TABS; tabs++) {
-    if (await element!.evaluate((target) => target === document.activeElement)) return;
+    if (await control.evaluate((target) => target === document.activeElement)) return;
     await page.keyboard.press('Tab');
   }
   throw new Error(`Tab never reaches ${control}`);
@@ -44,6 +46,7 @@ test('the keyboard alone goes from PIN set-up to a saved sentence and a checked 
 
   await press(button(page, 'Create'));
   await press(drawerWord(page, 'the'));
+  await expect(group(page, 'Themes')).toBeVisible();
   await press(button(page, 'Search'));
   await typeInto(page, 'Word', 'dog\n');
   await press(drawerWord(page, 'run'), 'Space');
@@ -65,4 +68,39 @@ test('the keyboard alone goes from PIN set-up to a saved sentence and a checked 
   }
   await press(button(page, 'Check'));
   await expect(button(page, /, correct$/)).toHaveCount(3);
+});
+
+/** A list draws only what is near the screen, so each entry is awaited before Tab moves to it. */
+async function expectTabOrder(page: Page, [first, ...rest]: Locator[]): Promise<void> {
+  await first.focus();
+  for (const next of rest) {
+    await next.waitFor();
+    await page.keyboard.press('Tab');
+    await expect(next).toBeFocused();
+  }
+}
+
+test('Tab goes through all the words of a theme in order', async ({ page }) => {
+  await startAs(page, { name: 'Sam' });
+  await tap(page, 'Create');
+  await findWords(page, 'the');
+  await openThemeOf(page, 'dog');
+  const { words } = themesAt('noun', 1).find((theme) => theme.words.some(({ lemma }) => lemma === 'dog'))!;
+  await expectTabOrder(
+    page,
+    words.map(({ lemma }) => drawerWord(page, lemma)),
+  );
+});
+
+test('Tab goes through a gallery of several pages in order', async ({ page }) => {
+  const nouns = wordsAt('noun', 1)
+    .filter(({ kind }) => kind === 'count')
+    .slice(0, 30)
+    .map(({ lemma }) => lemma);
+  await startAs(page, { name: 'Sam', shared: nouns.map((noun) => `present (S (NP Det:the N:${noun}) (VP V:run))`) });
+  await tap(page, 'Gallery');
+  await expectTabOrder(
+    page,
+    nouns.reverse().map((noun) => sentenceRows(page).filter({ hasText: `The ${noun} runs.` })),
+  );
 });

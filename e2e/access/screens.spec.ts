@@ -8,8 +8,8 @@ import { expect, test } from '@/e2e/support/test';
 
 const DEVICES = [
   { name: 'a tablet, with axe', viewport: { width: 1180, height: 820 }, fontSize: 16, runsAxe: true },
-  { name: '320x568', viewport: { width: 320, height: 568 }, fontSize: 16 },
-  { name: '200% text', viewport: { width: 390, height: 844 }, fontSize: 32 },
+  { name: '320x568, with axe', viewport: { width: 320, height: 568 }, fontSize: 16, runsAxe: true, hasTouch: true },
+  { name: '200% text', viewport: { width: 390, height: 844 }, fontSize: 32, hasTouch: true },
 ];
 
 /** Practice draws its words afresh, and a layout fault must show on every run or on none. */
@@ -20,9 +20,9 @@ async function fixRandomness(page: Page): Promise<void> {
   });
 }
 
-for (const { name, viewport, fontSize, runsAxe } of DEVICES) {
+for (const { name, viewport, fontSize, runsAxe, hasTouch = false } of DEVICES) {
   test.describe(name, () => {
-    test.use({ viewport, hasTouch: !runsAxe, contextOptions: { reducedMotion: 'reduce' } });
+    test.use({ viewport, hasTouch, contextOptions: { reducedMotion: 'reduce' } });
 
     for (const leg of TOUR) {
       test(`${leg.name}: controls are labelled and large enough, and nothing is clipped`, async ({ page }) => {

@@ -83,7 +83,7 @@ async function homeAndCreate(page: Page, stop: Stop): Promise<void> {
   await findWords(page, 'a');
   await stop('Create, nouns', button(page, 'Recent'));
   await tap(page, 'Search');
-  await page.getByRole('textbox').fill('b');
+  await page.getByRole('textbox').fill('bi');
   await stop('search', button(page, 'bird, noun'));
   await tap(page, 'bird, noun');
   await findWords(page, 'run');

@@ -2,11 +2,12 @@ import type { Locator } from '@playwright/test';
 
 import { button, heading, openTab, sentenceRows, tap } from '@/e2e/support/controls';
 import { drawerWord, expectSentence, findWords, openThemeOf, treeNode } from '@/e2e/support/create';
-import { above, centerOf, dragByTouch, fingersOn, swipe } from '@/e2e/support/gestures';
+import { above, centerOf, dragByTouch, fingersOn, swipe, withTimeStopped } from '@/e2e/support/gestures';
 import { LONGEST, LONGEST_TEXT, startAs } from '@/e2e/support/seed';
 import { expect, test } from '@/e2e/support/test';
 
 test.use({ hasTouch: true });
+test.beforeEach(({ page }) => page.clock.install());
 
 /** Longer than the long press that removes a node. */
 const REST_MS = 1000;
@@ -56,7 +57,7 @@ test.describe('with "The boy runs." in Create', () => {
     for (const place of [heading(page, 'Create'), treeNode(page, 'verb: runs')]) {
       await expectSentence(page, 'The boy runs.');
       await fingers.down(0, await centerOf(place));
-      await page.waitForTimeout(REST_MS);
+      await page.clock.runFor(REST_MS);
       await fingers.up(0);
     }
     await expectSentence(page, /^The boy _+$/);
@@ -84,12 +85,14 @@ test('a slow swipe that starts on a node scrolls the tree and removes nothing', 
   const before = await leftOf(node);
 
   const fingers = await fingersOn(page);
-  await fingers.down(0, from);
-  await fingers.slide(0, { x: 5, y: from.y });
-  await page.waitForTimeout(REST_MS);
-  await fingers.up(0);
+  await withTimeStopped(page, async () => {
+    await fingers.down(0, from);
+    await fingers.slide(0, { x: 5, y: from.y });
+    await expect.poll(() => leftOf(node)).toBeLessThan(before - 40);
+    await page.clock.runFor(REST_MS);
+    await fingers.up(0);
+  });
 
-  await expect.poll(() => leftOf(node)).toBeLessThan(before - 40);
   await expectSentence(page, LONGEST_TEXT);
   await expect(button(page, 'Undo')).toBeDisabled();
 });

@@ -53,7 +53,7 @@ test('each slot, tense and word appears exactly at its level', async ({ page }) 
     ] as const) {
       await treeNode(page, node).click();
       await expect(treeNode(page, node)).toHaveAttribute('aria-pressed', 'true');
-      expect(await labelsOf(button(group(page, 'Slot menu'), /^Add /))).toEqual(offers);
+      await expect.poll(() => labelsOf(button(group(page, 'Slot menu'), /^Add /))).toEqual(offers);
     }
 
     await tap(page, 'Search');

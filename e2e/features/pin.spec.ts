@@ -27,7 +27,10 @@ async function expectOnlyPin(page: Page, pin: string): Promise<void> {
   await expect(button(page, /^Sam Level 1/)).toBeVisible();
 }
 
-test.beforeEach(({ page }) => seedClass(page, { name: 'Sam' }));
+test.beforeEach(async ({ page }) => {
+  await seedClass(page, { name: 'Sam' });
+  await button(page, 'Sam, Level 1').waitFor();
+});
 
 test('after a change only the new PIN works', async ({ page }) => {
   await openAdultArea(page);
@@ -63,4 +66,17 @@ test('an unreadable PIN offers Retry or the recovery code, and never open set-up
   await enterCode(page, code);
   await enterPin(page, '2580' + '2580');
   await expectOnlyPin(page, '2580');
+});
+
+test('a reinstall that keeps the old PIN but no database runs set-up again', async ({ page }) => {
+  await page.goto('/manifest.json');
+  // The closed app's worker may hold its files for a moment longer.
+  await expect(() =>
+    page.evaluate(async () => (await navigator.storage.getDirectory()).removeEntry('expo-sqlite', { recursive: true })),
+  ).toPass();
+  await page.goto('/');
+
+  await expect(text(page, 'Choose a 4-digit adult PIN')).toBeVisible();
+  await enterPin(page, '2580' + '2580');
+  await openAdultArea(page, '2580');
 });

@@ -1,5 +1,5 @@
 /** Stands between the page and SQLite's worker, to see when it is idle and to make a statement fail or hang. */
-import type { BrowserContext, Page } from '@playwright/test';
+import { expect, type BrowserContext, type Page } from '@playwright/test';
 
 type Disk = { pending: number; failOn?: string; holdOn?: string; held: (() => void)[] };
 
@@ -28,7 +28,8 @@ export async function installDisk(context: BrowserContext): Promise<void> {
 }
 
 export async function writesDone(page: Page): Promise<void> {
-  await page.waitForFunction(() => disk.pending === 0);
+  // Polled from outside the page, whose timers a test may have stopped.
+  await expect.poll(() => page.evaluate(() => disk.pending), { intervals: [20] }).toBe(0);
 }
 
 /** Drafts and rounds are stored just behind the screen, so a restart lets that finish first. */

@@ -1,5 +1,8 @@
 /** Raw input, which does not wait for the tap shield as Playwright's own click does. */
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import { liveSentence } from '@/e2e/support/create';
+import { writesDone } from '@/e2e/support/disk';
 
 export type Point = { x: number; y: number };
 
@@ -10,7 +13,6 @@ export type Fingers = {
 };
 
 const DRAG_STEPS = 12;
-const LONG_PRESS_MS = 900;
 
 /** Waits until the control is in view, still and uncovered. */
 export async function centerOf(control: Locator): Promise<Point> {
@@ -76,20 +78,34 @@ export async function swipe(page: Page, from: Point, ...through: Point[]): Promi
   await fingers.up(0);
 }
 
-export async function longPress(control: Locator): Promise<void> {
-  await control.click({ delay: LONG_PRESS_MS });
+/** Holds a node of the tree until it is removed. */
+export async function longPress(node: Locator): Promise<void> {
+  const page = node.page();
+  const before = await liveSentence(page).textContent();
+  await node.hover();
+  await page.mouse.down();
+  await expect(liveSentence(page)).not.toHaveText(before!);
+  await page.mouse.up();
 }
 
 /**
- * Several taps on one spot, whatever comes to be there. The page's timers stand still meanwhile, so the taps are a
- * set time apart however slow the machine is. It needs `page.clock.install()` before the app starts.
+ * Stops the page's timers, so that a gesture takes a set time however slow the machine is. It needs
+ * `page.clock.install()` before the app starts.
  */
+export async function withTimeStopped(page: Page, gesture: () => Promise<void>): Promise<void> {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+  await gesture();
+  await page.clock.resume();
+}
+
+/** Several quick taps on one spot, whatever comes to be there. */
 export async function tapFrantically(page: Page, control: Locator, times = 5): Promise<void> {
   const { x, y } = await centerOf(control);
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
-  for (let count = 0; count < times; count++) {
-    await page.touchscreen.tap(x, y);
-    await page.clock.runFor(120);
-  }
-  await page.clock.resume();
+  await withTimeStopped(page, async () => {
+    for (let count = 0; count < times; count++) {
+      await page.touchscreen.tap(x, y);
+      await writesDone(page);
+      await page.clock.runFor(120);
+    }
+  });
 }
