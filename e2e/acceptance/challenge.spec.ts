@@ -26,7 +26,7 @@ test('acceptance 7: right tags turn green and are stored as right on the first t
   await expect(chips(page)).toHaveCount(3);
   for (const chip of await chips(page).all()) {
     await expect(chip).toHaveAccessibleName(/, correct$/);
-    await expect(chip.locator('> *').first()).toHaveCSS('background-color', asRgb(colors.mint));
+    await expect(chip).toHaveCSS('background-color', asRgb(colors.mint));
   }
 
   await page.reload();

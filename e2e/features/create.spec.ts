@@ -99,8 +99,8 @@ test.describe('on a 320 px phone', () => {
 
     await treeNode(page, /^verb: /).click();
     await tap(page, 'Add adverb');
-    await findWords(page, 'quickly');
     await expect(page.getByRole('status')).toContainText(TOO_LONG);
+    await expect(treeNode(page, /^adverb/)).toHaveCount(0);
     await expectSentence(page, LONGEST_TEXT);
 
     await treeNode(page, 'noun: owl').click();
