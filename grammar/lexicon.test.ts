@@ -269,6 +269,12 @@ describe('the lexicon', () => {
   it('names only its own words in sense.json', () => {
     const inAnyCategory = (lemma: string): boolean => CATEGORIES.some((category) => findWord(wordId(category, lemma)));
     expect(Object.values(sense.verbs).flatMap(({ lemmas }) => unknown('verb', lemmas))).toEqual([]);
+    expect(
+      sense.motives.flatMap(({ adjectives, verbs }) => [
+        ...unknown('adjective', adjectives),
+        ...unknown('verb', verbs),
+      ]),
+    ).toEqual([]);
     expect(Object.values(sense.topics).flatMap((lemmas) => lemmas.filter((lemma) => !inAnyCategory(lemma)))).toEqual(
       [],
     );

@@ -1,11 +1,14 @@
 import type { Adjective, AdjectiveOrder, Noun } from '@/grammar/entries';
-import type { Draft } from '@/grammar/generator/draft';
+import type { Draft, Role } from '@/grammar/generator/draft';
+import { deedsOf, isIn } from '@/grammar/generator/sense';
 import { levelWeight, typicality } from '@/grammar/generator/word-choice';
 import { wordsAt } from '@/grammar/lexicon';
 import { chance, pickWeighted } from '@/grammar/random';
-import { selects } from '@/grammar/selection';
+import { isA, selects } from '@/grammar/selection';
 
 const SECOND_ADJECTIVE_SHARE = 0.3;
+/** A trait that explains the deed makes the liveliest sentence. */
+const MOTIVE_WEIGHT = 5;
 
 /** Far narrower than the order of adjectives allows: these pairs cannot contradict, and need no comma. */
 const MAY_FOLLOW: Partial<Record<AdjectiveOrder, string[]>> = {
@@ -22,11 +25,27 @@ function mayFollow(first: Adjective, second: Adjective): boolean {
   return MAY_FOLLOW[first.order]?.some((name) => name === second.order || name === second.lemma) ?? false;
 }
 
+/** A trait tells why someone acts. It has no point on a bystander ("raced the thirsty student") or in a mishap. */
+function hasAPoint(adjective: Adjective, noun: Noun, role: Role, { verb }: Draft): boolean {
+  if (!isA(noun, 'LIVING')) return true;
+  const deeds = deedsOf(adjective);
+  if (deeds) return role === 'subject' && deeds.includes(verb.lemma);
+  if (!isA(noun, 'PERSON') || (role === 'subject' && isA(noun, 'STORYFOLK'))) return true;
+  if (role !== 'subject' || isIn('involuntary', verb)) return false;
+  return adjective.order !== 'opinion' || isIn('social', verb);
+}
+
 /** One or two adjectives that suit the noun, in order; none where the lexicon has none for it. */
-export function pickAdjectives({ level, random, used }: Draft, noun: Noun): Adjective[] {
-  const suitable = wordsAt('adjective', level).filter(({ id, nouns }) => !used.has(id) && selects(nouns, noun));
-  const pickFrom = (adjectives: Adjective[]): Adjective | undefined =>
-    pickWeighted(random, adjectives, (adjective) => levelWeight(adjective, level) * typicality(noun, adjective.nouns));
+export function pickAdjectives(draft: Draft, noun: Noun, role: Role): Adjective[] {
+  const { level, random, used } = draft;
+  const suitable = wordsAt('adjective', level).filter(
+    (adjective) => !used.has(adjective.id) && selects(adjective.nouns, noun) && hasAPoint(adjective, noun, role, draft),
+  );
+  const weightOf = (adjective: Adjective): number =>
+    levelWeight(adjective, level) *
+    typicality(noun, adjective.nouns) *
+    (isA(noun, 'LIVING') && deedsOf(adjective) ? MOTIVE_WEIGHT : 1);
+  const pickFrom = (adjectives: Adjective[]): Adjective | undefined => pickWeighted(random, adjectives, weightOf);
 
   const first = pickFrom(suitable);
   if (!first) return [];

@@ -9,13 +9,14 @@ export type Surroundings = { hasObject: boolean; preposition?: string; isSubject
 
 /** The verb forms that each adverb sounds natural with, which are fewer than Save allows. */
 const NATURAL_FORMS: [Selection, string[]][] = [
-  [['yesterday'], ['past', 'past+ing']],
+  [['yesterday'], ['past']],
   [['recently', 'SUDDEN', 'accidentally'], ['past']],
   [
     ['tomorrow', 'tonight', 'soon', 'later'],
     ['future', 'future+ing'],
   ],
   [['today'], ['past', 'future', 'present+ing', 'future+ing']],
+  [['overnight'], ['past', 'future']],
   [['now'], ['present+ing']],
   [['again'], ['past', 'future', 'present+ing', 'past+ing']],
   [['sometimes', 'occasionally'], ['present']],
@@ -30,21 +31,6 @@ const NATURAL_FORMS: [Selection, string[]][] = [
   ],
 ];
 const HABIT = ['HOW_OFTEN', '-again'];
-/** Nobody says "studied for the test hard". */
-const CLINGS_TO_VERB = [
-  'BRIGHT',
-  'SKILLED',
-  'GLAD',
-  'cheerfully',
-  'LOUD',
-  'SUDDEN',
-  'hard',
-  'softly',
-  'aloud',
-  'beautifully',
-  'sweetly',
-  'deeply',
-];
 const TELL_WHEN = ['before', 'during', 'after', 'until'];
 const TIME = ['WHEN', 'HOW_OFTEN', 'early', 'late'];
 
@@ -57,13 +43,14 @@ function fits(
   const form = plan.tense + (plan.wants.has('progressive') ? '+ing' : '');
   const [, forms] = NATURAL_FORMS.find(([adverbs]) => selects(adverbs, adverb)) ?? [];
   if (forms && !forms.includes(form)) return false;
-  // Nobody eats one apple often.
-  if (hasObject && selects(HABIT, adverb)) return false;
-  if (hasPhrase && (selects(CLINGS_TO_VERB, adverb) || isIn('involuntary', verb))) return false;
+  // Nobody eats one apple often, and "often" is stiff after a phrase.
+  if ((hasObject || hasPhrase) && selects(HABIT, adverb)) return false;
+  if (hasObject && hasPhrase && adverb.lemma === 'again') return false;
+  if (hasPhrase && isIn('involuntary', verb)) return false;
   if (hasPhrase && TELL_WHEN.includes(preposition) && selects(['WHEN'], adverb)) return false;
   if (adverb.place) return !hasPhrase && !isSubjectPlaced;
-  // So far from its verb, or after "will be", only a time still sounds natural.
-  return !((hasObject && hasPhrase) || form === 'future+ing') || selects(TIME, adverb);
+  // After a phrase or a bare future, only a time sounds natural: "waited at the station quietly" strands its adverb.
+  return !(hasPhrase || form === 'future+ing' || (form === 'future' && !hasObject)) || selects(TIME, adverb);
 }
 
 export function pickAdverb(draft: Draft, surroundings: Surroundings): Adverb | undefined {

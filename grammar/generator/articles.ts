@@ -31,6 +31,7 @@ const ONE_EACH = [
   'lollipop',
   'spoon',
   'straw',
+  'DRINK',
   '-ball',
 ];
 /** After a preposition, anything else is part of the scene and so already known: "in the kitchen". */
@@ -47,12 +48,21 @@ const NEW_TO_THE_SCENE = [
   'branch',
 ];
 
-function subjectForms(noun: Noun, { level, use }: Draft): NounForm[] {
+/** Names need no article, nor does "Mom" once a sentence has room to lose one, nor "in bed". */
+export function goesBare({ level }: Draft, noun: Noun, role: Role): boolean {
+  if (noun.kind === 'proper' || (noun.usedAsName && level > 1)) return true;
+  if (typeof role === 'string' || role.on === 'noun') return false;
+  return isA(noun, 'DAILY_PLACE') && noun.bareAfter?.includes(role.after) === true;
+}
+
+function subjectForms(noun: Noun, { level, use, plan }: Draft): NounForm[] {
   if (isA(noun, 'RELATION')) return [THE_MANY];
   if (!selects(COME_IN_NUMBERS, noun)) return level === 1 ? [THE, A] : [THE];
   if (level === 1) return [THE, A, THE_MANY];
-  if (use.objects) return isA(noun, 'LIVING') ? [THE, THE, THE, THE, A, THE_MANY] : [THE];
-  return selects(['LIVING', 'VEHICLE'], noun) ? [THE, THE, THE, A, THE_MANY, THE_MANY] : [THE, THE, THE_MANY];
+  if (use.objects) return selects(['ANIMAL', 'CHILD'], noun) ? [THE, THE, THE, THE, THE, THE_MANY] : [THE];
+  // "A fox crept by" brings something onto the scene. "A vet will wait" only sounds bare.
+  const mayBeNew = plan.tense !== 'future' && selects(['ANIMAL', 'VEHICLE'], noun);
+  return mayBeNew ? [THE, THE, THE, A, THE_MANY, THE_MANY] : [THE, THE, THE_MANY];
 }
 
 function objectForms(noun: Noun, { verb, plan }: Draft, doers: GrammaticalNumber): NounForm[] {
@@ -70,8 +80,7 @@ function objectForms(noun: Noun, { verb, plan }: Draft, doers: GrammaticalNumber
 function formsAfter(noun: Noun, { after, on }: Exclude<Role, string>, { verb, use }: Draft): NounForm[] {
   if (wordFor('preposition', after).needsPlural) return [THE_MANY];
   const isTopic = after === 'about' || verb.lemma === 'believe';
-  if (isTopic && selects(['LIVING', 'planet', 'volcano'], noun))
-    return on === 'noun' && !isA(noun, 'PET') ? [A, MANY] : [MANY];
+  if (isTopic && selects(['LIVING', 'planet', 'volcano'], noun)) return [MANY];
   if (after === 'of' && selects(['SEVERAL', '-FLOWER'], noun)) return [MANY];
   if (selects(UNKNOWN, noun) || (on === 'verb' && isIn('bringsNew', verb) && !use.objects)) return [A];
   if (!selects(NEW_TO_THE_SCENE, noun)) return [THE];
@@ -81,8 +90,8 @@ function formsAfter(noun: Noun, { after, on }: Exclude<Role, string>, { verb, us
 
 /** `doers` is the subject's number. */
 export function pickForm(draft: Draft, noun: Noun, role: Role, doers: GrammaticalNumber): NounForm {
-  if (noun.kind === 'proper') return { number: 'sg' };
-  if (noun.kind === 'plural' || noun.usuallyPlural) return THE_MANY;
+  if (noun.kind === 'plural' || noun.usuallyPlural)
+    return role === 'object' && isIn('wantsAny', draft.verb) ? MANY : THE_MANY;
   if (noun.kind === 'mass' || noun.unique || !hasBothNumbers(noun)) return THE;
   if (isA(noun, 'KNOWN')) return THE;
   if (role === 'subject') return pick(draft.random, subjectForms(noun, draft));

@@ -19,13 +19,14 @@ export function tellsWhere({ place, lemma }: Preposition): boolean {
 function mayHang(preposition: Preposition, noun: Noun, role: Role, { verb, use, plan }: Draft): boolean {
   if (role === 'subject') {
     // The cat on the bed can yawn, but it cannot climb a tree.
-    if (tellsWhere(preposition)) return isIn('onTheSpot', verb) && (!use.objects || isIn('plain', verb));
+    if (tellsWhere(preposition))
+      return plan.tense !== 'future' && isIn('onTheSpot', verb) && (!use.objects || isIn('plain', verb));
     // Telling people apart by a hat or a home town suits a meeting, not a chore.
     return !isA(noun, 'LIVING') || isIn('social', verb);
   }
   if (use.phrases?.[preposition.lemma]) return false;
   // A box of crayons can be carried, but it has no room for anything to go into it.
-  if (role !== 'object' && isA(noun, 'CONTAINER')) return false;
+  if ((role !== 'object' || isIn('fills', verb)) && isA(noun, 'CONTAINER')) return false;
   // "Saw the cat on the bed" has two trees. Liking happens nowhere, so "likes the cat on the bed" has one.
   return (
     BINDING.includes(preposition.lemma) || (role === 'object' && plan.tense !== 'future' && isIn('attitude', verb))
@@ -46,7 +47,7 @@ function allLinksOf(noun: Noun): Link[] {
 }
 
 export function linksFor(draft: Draft, noun: Noun, role: Role): Link[] {
-  if (noun.kind === 'proper' || (typeof role === 'object' && role.on === 'noun')) return [];
+  if (noun.kind === 'proper' || noun.usedAsName || (typeof role === 'object' && role.on === 'noun')) return [];
   return allLinksOf(noun).filter(
     ({ preposition }) => preposition.minLevel <= draft.level && mayHang(preposition, noun, role, draft),
   );

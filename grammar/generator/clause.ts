@@ -33,9 +33,12 @@ export function buildClause(draft: Draft): TreeNode | undefined {
 
   // A second place would fight the subject's, and a phrase after the object's own could hang on either.
   const hasRoom = !isSubjectPlaced && host !== 'object';
-  // "The girl will be singing" leaves the listener waiting, as "The boy goes" does.
-  const needsMore = !use.objects && (isLookingAhead || isIn('unfinishedAlone', verb));
-  const wantsPhrase = use.alwaysPhrase || needsMore || plan.wants.has('verbPhrasePP') || host === 'phrase';
+  // "The sheep will run" leaves the listener waiting, as "The boy goes" does.
+  const isForetold = plan.tense === 'future' && (!nounOf(subject) || isA(nounOf(subject), 'LIVING'));
+  const needsMore = !use.objects && (isForetold || isIn('unfinishedAlone', verb));
+  // Few adverbs can follow a phrase, so a wanted adverb finishes the verb instead.
+  const needsPhrase = use.alwaysPhrase || (needsMore && !plan.wants.has('adverb'));
+  const wantsPhrase = needsPhrase || plan.wants.has('verbPhrasePP') || host === 'phrase';
   const onVerb = hasRoom && wantsPhrase ? buildVerbsPhrase(draft, nounOf(object), doers, host === 'phrase') : undefined;
 
   if (use.alwaysPhrase && !onVerb) return undefined;

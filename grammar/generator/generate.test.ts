@@ -2,10 +2,10 @@ import type { Level } from '@/grammar/entries';
 import { generateSentence, type Wish } from '@/grammar/generator/generate';
 import { LEVEL_TABLE, LEVELS, LIMITS } from '@/grammar/levels';
 import { findWord, findWordIn } from '@/grammar/lexicon';
-import { nounOf, numberOf, prepositionOf } from '@/grammar/phrases';
+import { adverbOf, nounOf, numberOf, prepositionOf } from '@/grammar/phrases';
 import { judge } from '@/grammar/rules/judge';
 import { seededRandom } from '@/grammar/seeded-random';
-import { isA } from '@/grammar/selection';
+import { isA, selects } from '@/grammar/selection';
 import { levelOf, structuresOf } from '@/grammar/structures';
 import { taggedWords } from '@/grammar/tagging';
 import { childOf, filledChildren, nodesOf, type TreeNode, type TreeSentence } from '@/grammar/tree';
@@ -100,6 +100,17 @@ describe('Level 2', () => {
     expect(sentences.some(({ tree }) => isPronoun(childOf(tree.children[1], 'NP')))).toBe(true);
   });
 
+  it('uses family words as names', () => {
+    const family = sentences.flatMap((each) => nodesIn(each, 'NP')).filter((node) => nounOf(node)?.usedAsName);
+    expect(family.length).toBeGreaterThan(50);
+    expect(family.filter((node) => node.children.length > 1)).toEqual([]);
+  });
+
+  it('seldom gives a Level 1 sentence in another tense', () => {
+    const addsMore: Test = (each) => structuresOf(each).has('object') || structuresOf(each).has('adjective');
+    expect(shareOf(sentences, addsMore)).toBeGreaterThan(0.9);
+  });
+
   it('never pairs two adjectives of one kind', () => {
     const pairs = sentences
       .flatMap((each) => nodesIn(each, 'NP'))
@@ -118,6 +129,16 @@ describe('prepositional phrases', () => {
     const nested = sentences.flatMap((each) => nodesIn(each, 'PP')).flatMap(inner);
     expect(new Set(nested.map((node) => prepositionOf(node)?.lemma))).toEqual(new Set(['of', 'about']));
     expect(nested.flatMap(inner)).toEqual([]);
+  });
+});
+
+describe('Level 4', () => {
+  it('strands no adverb of manner after a phrase', () => {
+    const isNatural: Test = ({ tree }) => {
+      const adverb = adverbOf(tree.children[1]);
+      return !adverb || !childOf(tree.children[1], 'PP') || selects(['WHEN', 'early', 'late', 'again'], adverb);
+    };
+    expect(failing(sample(4, 600), isNatural)).toEqual([]);
   });
 });
 

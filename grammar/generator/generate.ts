@@ -26,6 +26,9 @@ const MOST_TRIES = 5000;
 /** Most verbs suit people, so only this share of the sentences about them is kept. */
 const PEOPLE_KEPT: Record<Level, number> = { 1: 0.35, 2: 0.5, 3: 0.55, 4: 0.65 };
 
+/** "The rabbit walked" is a Level 1 sentence in another tense, so later levels keep few like it. */
+const BARE_KEPT = 0.08;
+
 export function generateSentence(level: Level, random: Random, wish: Wish = {}): TreeSentence {
   const sentence = withWishedWords(level, random, wish) ?? withAnyWords(level, random, wish.structure);
   if (!sentence) throw new Error(`The lexicon has no sentence for Level ${level}`);
@@ -40,7 +43,7 @@ function withAnyWords(level: Level, random: Random, structure?: Structure): Tree
     const choice = pickChoice(someChoices(level, random), level, random, plan);
     if (!choice || isPassedOver(choice, level, random)) continue;
     const sentence = tryOnce(level, random, plan, choice);
-    if (sentence && (!isAboutPeople(sentence.tree) || chance(random, PEOPLE_KEPT[level]))) return sentence;
+    if (sentence && chance(random, shareKept(sentence.tree, level))) return sentence;
   }
   return undefined;
 }
@@ -80,6 +83,12 @@ function tryOnce(
   if (!tree) return undefined;
   const sentence = { tree: withIds(tree), tense: plan.tense, progressive: plan.wants.has('progressive') };
   return isFitForChallenge(sentence, level, plan.focus) ? sentence : undefined;
+}
+
+function shareKept(tree: TreeNode, level: Level): number {
+  const isBare =
+    tree.children[1].children.length === 1 && !nodesOf(tree).some(({ type }) => type === 'Adj' || type === 'PP');
+  return (isAboutPeople(tree) ? PEOPLE_KEPT[level] : 1) * (isBare && level > 1 ? BARE_KEPT : 1);
 }
 
 function isAboutPeople(tree: TreeNode): boolean {

@@ -1,11 +1,11 @@
 import type { GrammaticalNumber, Noun, Preposition, Selection } from '@/grammar/entries';
 import { pickAdjectives } from '@/grammar/generator/adjectives';
-import { pickForm } from '@/grammar/generator/articles';
+import { goesBare, pickForm } from '@/grammar/generator/articles';
 import { linksFor, type Link } from '@/grammar/generator/attachment';
 import type { Draft, Role } from '@/grammar/generator/draft';
 import { pickPronoun } from '@/grammar/generator/pronouns';
 import { isIn } from '@/grammar/generator/sense';
-import { levelWeight, pickNoun } from '@/grammar/generator/word-choice';
+import { levelWeight, pickNoun, wordsIn } from '@/grammar/generator/word-choice';
 import { wordFor } from '@/grammar/lexicon';
 import { chance, pickWeighted } from '@/grammar/random';
 import { isA } from '@/grammar/selection';
@@ -23,7 +23,9 @@ export type NounPhraseOrder = {
 
 /** Of the noun phrases in a sentence that is to have such a word, the share that gets one. */
 const PRONOUN_SHARE = { subject: 0.85, other: 0.5 };
-const ADJECTIVE_SHARE = { main: 0.6, afterPreposition: 0.3 };
+const ADJECTIVE_SHARE = { main: 0.6, afterPreposition: 0.25 };
+/** Where fewer nouns than this can take a phrase, most tries are dropped, or "The movie about…" would keep coming back. */
+const AMPLE_HOSTS = 8;
 
 /** Undefined where the lexicon has no words for it. */
 export function buildNounPhrase(draft: Draft, order: NounPhraseOrder): TreeNode | undefined {
@@ -35,23 +37,30 @@ export function buildNounPhrase(draft: Draft, order: NounPhraseOrder): TreeNode 
   const pronoun = mayBePronoun && chance(random, pronounShare) && pickPronoun(draft, selection);
   if (pronoun) return phrase('NP', [slotWith(pronoun)]);
 
+  const canHost = (candidate: Noun): boolean => linksFor(draft, candidate, role).length > 0;
+  if (
+    withPhrase &&
+    typeof role === 'string' &&
+    !chance(random, wordsIn('noun', selection, draft.level).filter(canHost).length / AMPLE_HOSTS)
+  )
+    return undefined;
+
   const noun = pickNoun(
     draft,
     selection,
     (candidate) =>
       (suits?.(candidate) ?? true) &&
       (!isA(candidate, 'ROLE') || selection.includes(candidate.lemma) || isPlainDeed(draft, role)) &&
-      (!withPhrase || linksFor(draft, candidate, role).length > 0),
+      !(role === 'object' && candidate.kind === 'mass' && isIn('wantsAny', draft.verb)) &&
+      (!withPhrase || canHost(candidate)),
   );
   if (!noun) return undefined;
-  if (noun.kind === 'proper') return phrase('NP', [slotWith(noun)]);
+  if (!withPhrase && goesBare(draft, noun, role)) return phrase('NP', [slotWith(noun, 'sg')]);
 
   const form = pickForm(draft, noun, role, doers);
   const adjectiveShare = ADJECTIVE_SHARE[typeof role === 'string' ? 'main' : 'afterPreposition'];
-  // A trait tells why someone acts. It has no point on a bystander ("raced the thirsty student") or in a mishap.
-  const isIdle = role === 'subject' ? isA(noun, 'LIVING') && isIn('involuntary', draft.verb) : isA(noun, 'PERSON');
   const adjectives =
-    plan.wants.has('adjective') && !isIdle && chance(random, adjectiveShare) ? pickAdjectives(draft, noun) : [];
+    plan.wants.has('adjective') && chance(random, adjectiveShare) ? pickAdjectives(draft, noun, role) : [];
   const link = withPhrase && pickWeighted(random, linksFor(draft, noun, role), (each) => linkWeight(each, draft));
   const hanging = link && buildPhrase(draft, link.preposition, { selection: link.objects, on: 'noun' });
   if (withPhrase && !hanging) return undefined;

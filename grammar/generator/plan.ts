@@ -1,6 +1,6 @@
 import type { Level, Tense } from '@/grammar/entries';
 import { allows, LEVEL_TABLE, type Structure } from '@/grammar/levels';
-import { chance, pick, type Random } from '@/grammar/random';
+import { chance, pick, pickWeighted, type Random } from '@/grammar/random';
 
 /** The structures that one sentence aims for. `focus` is the one that it must show. */
 export type Plan = { focus: Structure; tense: Tense; wants: Set<Structure> };
@@ -15,6 +15,8 @@ const SHARES: [Structure, number][] = [
   ['adverb', 0.25],
   ['progressive', 0.15],
 ];
+/** Far fewer phrases suit a noun than a verb, and the future reads flatter than the past. */
+const FOCUS_WEIGHTS: Partial<Record<Structure, number>> = { nounPhrasePP: 0.5, future: 0.6 };
 const TENSES: Tense[] = ['present', 'past', 'future'];
 /** The past tells of one happening, so it sounds natural with the most verbs. */
 const TENSE_DRAW: Tense[] = ['present', 'past', 'past', 'past', 'future'];
@@ -28,10 +30,8 @@ function canShow(level: Level, structure: Structure): boolean {
 /** The wished structure if the level can show it, or else one that the level adds. */
 export function pickFocus(level: Level, random: Random, wished?: Structure): Structure {
   if (wished && canShow(level, wished)) return wished;
-  return pick(
-    random,
-    LEVEL_TABLE[level].adds.filter((structure) => canShow(level, structure)),
-  );
+  const added = LEVEL_TABLE[level].adds.filter((structure) => canShow(level, structure));
+  return pickWeighted(random, added, (structure) => FOCUS_WEIGHTS[structure] ?? 1);
 }
 
 export function planSentence(level: Level, random: Random, focus: Structure): Plan {

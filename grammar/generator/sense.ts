@@ -1,6 +1,6 @@
 /** What a teacher knows about words beyond their classes. The lists are in `sense.json`. */
 import sense from '@/assets/lexicon/sense.json';
-import type { Verb } from '@/grammar/entries';
+import type { Adjective, Verb } from '@/grammar/entries';
 import type { Token } from '@/grammar/wording';
 
 export type VerbGroup = keyof typeof sense.verbs;
@@ -12,15 +12,22 @@ export function isIn(group: VerbGroup, verb: Verb): boolean {
   return sense.verbs[group].lemmas.includes(verb.lemma);
 }
 
+/** The verbs that a trait gives a reason for: the thirsty dog drinks. Undefined for an adjective that is no trait. */
+export function deedsOf({ lemma }: Pick<Adjective, 'lemma'>): string[] | undefined {
+  return sense.motives.find(({ adjectives }) => adjectives.includes(lemma))?.verbs;
+}
+
 /**
  * An adjective and another word on its topic either clash ("the slow bus raced") or repeat ("the happy boy sang
- * happily"). A verb lists its own adverbs, so those two never clash.
+ * happily"). A verb lists its own adverbs, so those two never clash, and nor do a trait and its deed.
  */
 export function repeatsATopic(tokens: Token[]): boolean {
-  const words = tokens.filter(({ category }) => category !== 'noun');
+  const words = tokens.filter(({ category, reason }) => category !== 'noun' && reason !== 'helper');
   return TOPICS.some((topic) => {
-    const onTopic = words.filter(({ lemma, reason }) => reason !== 'helper' && topic.includes(lemma));
-    return onTopic.length > 1 && onTopic.some(({ category }) => category === 'adjective');
+    const onTopic = words.filter(({ lemma }) => topic.includes(lemma));
+    const adjectives = onTopic.filter(({ category }) => category === 'adjective');
+    const deeds = adjectives.flatMap((adjective) => deedsOf(adjective) ?? []);
+    return adjectives.length > 0 && onTopic.filter(({ lemma }) => !deeds.includes(lemma)).length > 1;
   });
 }
 

@@ -5,11 +5,14 @@ import { pickWeighted } from '@/grammar/random';
 import { isA, selects } from '@/grammar/selection';
 
 /** By how many levels a word lies below the sentence, so that each level reads harder than the last. */
-const WEIGHT_BY_LEVELS_BELOW = [4, 1.5, 1, 1];
+const WEIGHT_BY_LEVELS_BELOW = [6, 1.5, 0.9, 0.6];
 /** A word that a selection names outright is its most typical member. */
 const NAMED_WEIGHT = 4;
 /** Grown-ups far outnumber children in the lexicon, and would otherwise fill the sentences. */
 const GROWN_UP_WEIGHT = 0.35;
+/** Where anybody would do, a job is beside the point: "The vet pushed the door". Level 1 needs them for variety. */
+const STRANGER_WEIGHT = 0.07;
+const NAME_WEIGHT = 1.5;
 
 const pools = new Map<Selection, Partial<Record<Level, (Noun | Adverb)[]>>>();
 
@@ -30,17 +33,28 @@ export function typicality(word: Noun | Adverb, selection: Selection): number {
   return selection.includes(word.lemma) ? NAMED_WEIGHT : 1;
 }
 
+function nounWeight(noun: Noun, selection: Selection, level: Level): number {
+  const isNamed = selection.includes(noun.lemma);
+  if (level > 1 && isA(noun, 'PERSON') && !isNamed) {
+    if (noun.kind === 'proper' || noun.usedAsName) return NAME_WEIGHT;
+    return isA(noun, 'CHILD') ? 1 : STRANGER_WEIGHT;
+  }
+  if (level === 1 && isA(noun, 'ROLE') && !isA(noun, 'STORYFOLK') && !isNamed) return GROWN_UP_WEIGHT;
+  const isGrownUp = isA(noun, 'HUMAN') && !isA(noun, 'CHILD');
+  return levelWeight(noun, level) * typicality(noun, selection) * (isGrownUp ? GROWN_UP_WEIGHT : 1);
+}
+
 /** A noun of the selection that the sentence does not hold yet: the wished one if it fits. */
 export function pickNoun(draft: Draft, selection: Selection, suits: (noun: Noun) => boolean): Noun | undefined {
   const { random, level, used, wishedNoun } = draft;
   const nouns = wordsIn('noun', selection, level).filter(
     (noun) => !used.has(noun.id) && isUsable(noun, selection) && suits(noun),
   );
-  const weightOf = (noun: Noun): number =>
-    (noun.kind === 'proper' ? 1 : levelWeight(noun, level)) *
-    typicality(noun, selection) *
-    (isA(noun, 'HUMAN') && !isA(noun, 'CHILD') ? GROWN_UP_WEIGHT : 1);
-  const noun: Noun | undefined = nouns.find(({ id }) => id === wishedNoun) ?? pickWeighted(random, nouns, weightOf);
+  // Level 1 must give an article, and nobody says "the grandpa".
+  const natural = level === 1 ? nouns.filter(({ usedAsName }) => !usedAsName) : nouns;
+  const noun: Noun | undefined =
+    nouns.find(({ id }) => id === wishedNoun) ??
+    pickWeighted(random, natural, (each) => nounWeight(each, selection, level));
   if (noun) used.add(noun.id);
   return noun;
 }
