@@ -3,7 +3,7 @@ import type { Entry, GrammaticalNumber, Level, Tense } from '@/grammar/entries';
 import { allows } from '@/grammar/levels';
 import { findWord } from '@/grammar/lexicon';
 import { categoriesAt, OPTIONAL_PARTS, optionalPartsAt, phraseAt, type OptionalPart } from '@/grammar/offers';
-import { hasBothNumbers, headOf, needsObject, nounOf, numberOf } from '@/grammar/phrases';
+import { hasBothNumbers, headOf, needsObject, needsPhrase, nounOf, numberOf, verbOf } from '@/grammar/phrases';
 import {
   childOf,
   emptyNounPhrase,
@@ -11,6 +11,7 @@ import {
   isEmpty,
   isSlot,
   lineageOf,
+  nodesOf,
   phrase,
   slotWith,
   withChildren,
@@ -47,13 +48,17 @@ export function applyEdit(sentence: TreeSentence, edit: Edit, level: Level): Tre
   return tree ? readyToEdit({ ...sentence, tree }) : sentence;
 }
 
-/** Gives each phrase the empty slots that its words call for: an article's, and a needed object's. */
+/** Gives each phrase the empty slots that its words call for, and drops those that no word could rightly fill. */
 export function readyToEdit(sentence: TreeSentence): TreeSentence {
   function completed(node: TreeNode): TreeNode {
     let children = node.children.map(completed);
-    if (nounOf(node)?.kind === 'proper') children = children.filter((child) => child.type !== 'Det' || !isEmpty(child));
+    if (nounOf(node)?.kind === 'proper') children = children.filter((child) => !isEmpty(child));
     else if (childOf(node, 'N') && !childOf(node, 'Det')) children = inserted(children, emptySlot('Det'));
-    else if (needsObject(node) && !childOf(node, 'NP')) children = inserted(children, emptyNounPhrase());
+    if (verbOf(node)?.transitive === false)
+      children = children.filter((child) => child.type !== 'NP' || !isEmpty(child));
+    if (needsObject(node) && !childOf(node, 'NP')) children = inserted(children, emptyNounPhrase());
+    if (needsPhrase(node) && !nodesOf(node).some(({ type }) => type === 'PP'))
+      children = inserted(children, emptied('PP'));
     return { ...node, children };
   }
   return { ...sentence, tree: withIds(completed(sentence.tree)) };

@@ -23,7 +23,8 @@ export function themesAt(category: Category, level: Level): Theme[] {
 
 /** Any form finds its word ("mice", "ran", "an"). Exact matches come first, then the easier words. */
 export function searchWords(typed: string, categories: Category[], level: Level): Entry[] {
-  const query = searchable(typed);
+  // No word holds a space, so "rain bow" can only mean rainbow.
+  const query = searchable(typed).replace(/\s/g, '');
   if (query === '') return [];
   const exact: Entry[] = [];
   const started: Entry[] = [];

@@ -11,7 +11,7 @@ import {
   pronounOf,
   verbOf,
 } from '@/grammar/phrases';
-import { categoryOf, childOf, filledChildren, isEmpty, type TreeNode, type TreeSentence } from '@/grammar/tree';
+import { categoryOf, childOf, isEmpty, type TreeNode, type TreeSentence } from '@/grammar/tree';
 
 /** Why a word has the form that it has. */
 export type FormReason =
@@ -46,6 +46,8 @@ const GAP = '___';
 
 /** "I talk to myself", but "I look behind me". */
 const REFLEXIVE_PREPOSITIONS = new Set('about against among at by for from in into like of on onto to with'.split(' '));
+
+const VERBS_OF_TAKING_ALONG = new Set('have take bring carry keep get need want pull drag'.split(' '));
 
 /** An unfinished tree is worded too, with a gap for each word that it must still have and no full stop. */
 export function wordSentence(sentence: TreeSentence): Wording {
@@ -143,8 +145,9 @@ function takesReflexive(prepositionalPhrase: TreeNode, verbPhrase: TreeNode): bo
   const preposition = prepositionOf(prepositionalPhrase);
   if (!preposition || !REFLEXIVE_PREPOSITIONS.has(preposition.lemma)) return false;
   // What one has or takes along keeps the plain pronoun: "I have it on me", "I take it with me".
-  if (preposition.lemma === 'with') return filledChildren(verbPhrase, 'NP').length === 0;
-  return !(preposition.place && verbOf(verbPhrase)?.lemma === 'have');
+  const verb = verbOf(verbPhrase)?.lemma ?? '';
+  if (preposition.lemma === 'with') return !VERBS_OF_TAKING_ALONG.has(verb);
+  return !(preposition.place && verb === 'have');
 }
 
 function wordVerb(

@@ -5,7 +5,7 @@ import { unkindActions, unkindDescriptions } from '@/grammar/rules/kindness';
 import { judgeNounPhrase, judgePrepositionalPhrase } from '@/grammar/rules/noun-phrase';
 import { isWellFormed, unknownWords } from '@/grammar/rules/shape';
 import { judgeVerbPhrase } from '@/grammar/rules/verb-phrase';
-import { isEmpty, lineageOf, nodesOf, type TreeNode, type TreeSentence } from '@/grammar/tree';
+import { isEmpty, isSlot, lineageOf, nodesOf, type TreeNode, type TreeSentence } from '@/grammar/tree';
 import { wordSentence } from '@/grammar/wording';
 
 /** Save is on exactly when there are no problems. */
@@ -15,6 +15,14 @@ export const TOO_LONG = `A sentence can hold ${LIMITS.words} words. This one is 
 
 export function isTooLong(sentence: TreeSentence): boolean {
   return wordSentence(sentence).tokens.length > LIMITS.words;
+}
+
+/** Whether the words would pass the limit once the slots that the child has added are filled. Articles may stay empty. */
+export function hasTooManySlots(sentence: TreeSentence): boolean {
+  const { tokens } = wordSentence(sentence);
+  const worded = new Set(tokens.map(({ nodeId }) => nodeId));
+  const waiting = nodesOf(sentence.tree).filter((node) => isSlot(node) && node.type !== 'Det' && !worded.has(node.id));
+  return tokens.length + waiting.length > LIMITS.words;
 }
 
 export function judge(sentence: TreeSentence): Verdict {

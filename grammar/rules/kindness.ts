@@ -3,10 +3,13 @@ import { findWordIn } from '@/grammar/lexicon';
 import { antecedentOf, headOf, nounOf, prepositionOf, pronounOf, verbOf } from '@/grammar/phrases';
 import { clash, type Finding } from '@/grammar/rules/findings';
 import { isA } from '@/grammar/selection';
-import { childOf, filledChildren, type TreeNode } from '@/grammar/tree';
+import { filledChildren, type TreeNode } from '@/grammar/tree';
 
 const UNKIND = 'That is not kind. Pick a new word.';
-const VERBS_OF_DINING = ['have', 'want', 'make', 'serve', 'prepare', 'order', 'like'];
+const VERBS_OF_DINING = ['have', 'want', 'make', 'serve', 'prepare', 'order', 'like', 'catch', 'need'];
+const VERBS_OF_HARM = 'eat bite chew cook boil roast burn cut chop slice break smash hit kick beat hurt'.split(' ');
+/** Unkind when a person does it to nothing else: the boy smells. */
+const VERBS_THAT_BEFALL = ['smell', 'burn', 'boil', 'roast'];
 
 function isPerson(nounPhrase: TreeNode | undefined): boolean {
   if (!nounPhrase) return false;
@@ -22,8 +25,8 @@ function phrasesWith(parent: TreeNode, preposition: string): TreeNode[] {
     .map((child) => child.children[1]);
 }
 
-function taunts(parent: TreeNode): Finding[] {
-  return phrasesWith(parent, 'like')
+function taunts(likenesses: TreeNode[]): Finding[] {
+  return likenesses
     .filter((likeness) => isA(nounOf(likeness), 'TAUNT'))
     .map((likeness) => clash(headOf(likeness)!, UNKIND));
 }
@@ -35,14 +38,29 @@ export function unkindDescriptions(nounPhrase: TreeNode): Finding[] {
     if (adjective?.order === 'color') return [clash(slot, 'We save color words for animals and things.')];
     return adjective?.notOnPeople ? [clash(slot, UNKIND)] : [];
   });
-  return [...adjectives, ...taunts(nounPhrase)];
+  return [...adjectives, ...taunts(phrasesWith(nounPhrase, 'like'))];
 }
 
 export function unkindActions(subject: TreeNode, verbPhrase: TreeNode): Finding[] {
   const verb = verbOf(verbPhrase);
   if (!verb) return [];
-  const object = childOf(verbPhrase, 'NP');
-  const findings = isPerson(subject) ? taunts(verbPhrase) : [];
+  const object: TreeNode | undefined = filledChildren(verbPhrase, 'NP')[0];
+  const findings: Finding[] = [];
+
+  if (isPerson(subject)) {
+    const likenesses = [...phrasesWith(verbPhrase, 'like'), ...(object && verb.lemma === 'resemble' ? [object] : [])];
+    findings.push(...taunts(likenesses));
+    const smellsOfSomething = verb.lemma === 'smell' && [...likenesses, ...phrasesWith(verbPhrase, 'of')].length > 0;
+    if (VERBS_THAT_BEFALL.includes(verb.lemma) && !object && !smellsOfSomething) {
+      findings.push(clash(verbPhrase.children[0], UNKIND));
+    }
+  }
+
+  if (object && VERBS_OF_HARM.includes(verb.lemma) && isA(nounOf(object), 'BODY')) {
+    const isSomebodys = [...phrasesWith(object, 'of'), ...phrasesWith(verbPhrase, 'of')].some(isPerson);
+    if (isSomebodys && !['hair', 'beard'].includes(nounOf(object)!.lemma))
+      findings.push(clash(verbPhrase.children[0], UNKIND));
+  }
 
   if (object && isPerson(object)) {
     const occasions = [...phrasesWith(verbPhrase, 'for'), ...phrasesWith(object, 'for')];

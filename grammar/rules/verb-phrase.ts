@@ -1,11 +1,11 @@
 import { PARTS_OF_SPEECH } from '@/constants/strings';
 import type { Verb } from '@/grammar/entries';
-import { findWordIn, wordsAt } from '@/grammar/lexicon';
+import { wordsAt } from '@/grammar/lexicon';
 import { TOP_LEVEL } from '@/grammar/levels';
-import { needsObject, nounOf, prepositionOf, verbOf } from '@/grammar/phrases';
+import { adverbOf, completes, needsObject, needsPhrase, nounOf, prepositionOf, verbOf } from '@/grammar/phrases';
 import { clash, gap, tip, type Finding } from '@/grammar/rules/findings';
 import { isA, selects } from '@/grammar/selection';
-import { childOf, filledChildren, isEmpty, type TreeNode, type TreeSentence } from '@/grammar/tree';
+import { childOf, isEmpty, nodesOf, type TreeNode, type TreeSentence } from '@/grammar/tree';
 
 export function judgeVerbPhrase(verbPhrase: TreeNode, sentence: TreeSentence): Finding[] {
   const [slot] = verbPhrase.children;
@@ -13,7 +13,8 @@ export function judgeVerbPhrase(verbPhrase: TreeNode, sentence: TreeSentence): F
   if (!verb) return [gap(slot, PARTS_OF_SPEECH.verb.prompt)];
   return [
     ...judgeObject(verbPhrase, verb),
-    ...judgePhrases(verbPhrase, verb),
+    ...judgePrepositions(verbPhrase, verb),
+    ...judgeNeededPhrase(verbPhrase, verb),
     ...judgeTense(verbPhrase, verb, sentence),
     ...judgeSense(slot, verb, sentence),
   ];
@@ -28,30 +29,36 @@ function judgeObject(verbPhrase: TreeNode, { lemma, transitive }: Verb): Finding
   return [gap(verbPhrase, message, { type: 'add', nodeId: verbPhrase.id, part: 'object' })];
 }
 
-function judgePhrases(verbPhrase: TreeNode, verb: Verb): Finding[] {
-  const phrases = filledChildren(verbPhrase, 'PP');
-  const misfits = phrases.flatMap((node) => {
+/** "I drink a cup of milk" is good English wherever its phrase hangs, so a phrase on the wrong branch gets only a tip. */
+function judgePrepositions(verbPhrase: TreeNode, verb: Verb): Finding[] {
+  const parts = verbPhrase.children.filter((child) => !isEmpty(child));
+  return parts.flatMap((node, place) => {
     const preposition = prepositionOf(node);
     if (!preposition) return [];
-    const fits =
-      (preposition.onlyAfterVerbs?.includes(verb.lemma) ?? true) && !verb.neverWith?.includes(preposition.lemma);
-    return fits ? [] : [clash(node.children[0], `“${preposition.lemma}” does not go with “${verb.lemma}”.`)];
+    const { lemma, onlyAfterVerbs } = preposition;
+    if ((onlyAfterVerbs?.includes(verb.lemma) ?? true) && !verb.neverWith?.includes(lemma)) return [];
+    const noun = nounOf(
+      nodesOf(parts[place - 1])
+        .filter(({ type }) => type === 'NP')
+        .at(-1),
+    );
+    return noun && noun.kind !== 'proper'
+      ? [tip(node.children[0], `This phrase fits better on “${noun.lemma}”.`)]
+      : [clash(node.children[0], `“${lemma}” does not go with “${verb.lemma}”.`)];
   });
+}
 
+function judgeNeededPhrase(verbPhrase: TreeNode, verb: Verb): Finding[] {
   const needed = verb.needsPhrase;
-  if (!needed) return misfits;
-  const prepositions = phrases.map(prepositionOf);
-  const isMet =
-    needed === 'place'
-      ? prepositions.some((word) => word?.place) || findWordIn('adverb', childOf(verbPhrase, 'Adv')?.lexId)?.place
-      : prepositions.some((word) => word && needed.includes(word.lemma));
-  if (isMet) return misfits;
+  if (!needed || !needsPhrase(verbPhrase)) return [];
+  const onANoun = nodesOf(verbPhrase).find((node) => completes(verb, prepositionOf(node)));
+  if (onANoun && verb.transitive) return [tip(onANoun.children[0], `This phrase fits better on “${verb.lemma}”.`)];
 
   const message = `“${verb.lemma}” needs a phrase ${needed === 'place' ? 'that tells where' : `with “${needed[0]}”`}.`;
   const slots = verbPhrase.children.flatMap((child) => childOf(child, 'P') ?? []);
   const open = slots.find(isEmpty);
-  if (open) return [...misfits, gap(open, message)];
-  if (slots.length > 0) return [...misfits, clash(slots[0], message)];
+  if (open) return [gap(open, message)];
+  if (slots.length > 0) return [clash(slots[0], message)];
   return [gap(verbPhrase, message, { type: 'add', nodeId: verbPhrase.id, part: 'verbPhrasePP' })];
 }
 
@@ -62,7 +69,7 @@ function judgeTense(verbPhrase: TreeNode, verb: Verb, { tense, progressive }: Tr
     findings.push(clash(verbPhrase.children[0], message, { type: 'tense', tense, progressive: false }));
   }
   const slot = childOf(verbPhrase, 'Adv');
-  const adverb = findWordIn('adverb', slot?.lexId);
+  const adverb = adverbOf(verbPhrase);
   if (slot && adverb?.tenses && !adverb.tenses.includes(tense)) {
     const message = `“${adverb.lemma}” does not fit the ${tense} tense.`;
     findings.push(clash(slot, message, { type: 'tense', tense: adverb.tenses.at(-1)!, progressive }));
