@@ -28,7 +28,7 @@ export function challengeLine(round: Round, selected: number | undefined): Line 
   if (round.phase === 'correcting') {
     const wrongTag = selected !== undefined && checkedTag(round, selected) === false && first.tags[selected];
     if (wrongTag) return { mood: 'oops', text: hintFor(tokens[selected].text, wrongTag) };
-    return { mood: 'thinking', text: TWIG_SAYS.readyToCheck };
+    return { mood: 'thinking', text: canCheck(round) ? TWIG_SAYS.readyToCheck : TWIG_SAYS.fixWords };
   }
   if (selected !== undefined) return { mood: 'happy', text: explainWord(tokens, selected) };
   if (isPerfect(first)) return { mood: 'cheering', text: TWIG_SAYS.allRight };

@@ -1,9 +1,8 @@
 /** Where Create points the child next. */
 import type { Edit } from '@/grammar/edits';
 import type { Category } from '@/grammar/entries';
-import { findWord } from '@/grammar/lexicon';
 import { phraseAt } from '@/grammar/offers';
-import { headOf } from '@/grammar/phrases';
+import { headOf, nounOf } from '@/grammar/phrases';
 import { judge } from '@/grammar/rules/judge';
 import {
   categoryOf,
@@ -19,7 +18,9 @@ import {
 /** The selected node, and the category that the drawer shows for it. */
 export type Focus = { nodeId: string; category: Category };
 
+/** The root takes no word, so it passes the focus to the subject. */
 export function focusOn(node: TreeNode): Focus {
+  if (node.type === 'S') return focusOn(node.children[0]);
   const slot = isSlot(node) ? node : (headOf(node) ?? node.children[0]);
   return { nodeId: node.id, category: isSlot(slot) ? categoryOf(slot) : 'noun' };
 }
@@ -50,6 +51,33 @@ export function keptFocus(sentence: TreeSentence, focus: Focus): Focus {
   return node ? focusOn(node) : openingFocus(sentence);
 }
 
+/** The slot where another word could end the first clash. With "the Pip", only another noun can. */
+function firstClash({ tree }: TreeSentence, clashIds: string[]): Focus | undefined {
+  const [node, parent] = clashIds.length > 0 ? lineageOf(tree, clashIds[0]) : [];
+  if (!parent) return undefined;
+  if (nounOf(parent)?.kind === 'proper') return focusOn(headOf(parent)!);
+  return focusOn(node.type === 'NP' && parent.type === 'VP' ? parent.children[0] : node);
+}
+
+function focusAfterWord(placed: TreeNode, sentence: TreeSentence): Focus {
+  const { tree } = sentence;
+  const { problems } = judge(sentence);
+  const idsOf = (kind: string): string[] => problems.filter((each) => each.kind === kind).map(({ nodeId }) => nodeId);
+  const [gapIds, clashIds] = [idsOf('gap'), idsOf('clash')];
+  // Twig may be asking for a new word, so the next tap must replace this one.
+  if (clashIds.includes(placed.id)) return focusOn(placed);
+
+  const article = childOf(phraseAt(tree, placed.id), 'Det');
+  if (placed.type === 'N' && article && gapIds.includes(article.id)) return focusOn(article);
+
+  // An article that the child has passed over is optional, and so is any slot to the left.
+  const isPassedOver = (slot: TreeNode): boolean =>
+    slot.type === 'Det' && !gapIds.includes(slot.id) && nounOf(phraseAt(tree, slot.id)) !== undefined;
+  const nodes = nodesOf(tree);
+  const next = nodes.slice(nodes.indexOf(placed)).find((node) => isSlot(node) && isEmpty(node) && !isPassedOver(node));
+  return next ? focusOn(next) : (firstGap(sentence) ?? firstClash(sentence, clashIds) ?? focusOn(placed));
+}
+
 export function focusAfter(edit: Edit, before: TreeSentence, after: TreeSentence, focus: Focus): Focus {
   const nodes = nodesOf(after.tree);
   const old = new Map(nodesOf(before.tree).map((node) => [node.id, node]));
@@ -59,20 +87,12 @@ export function focusAfter(edit: Edit, before: TreeSentence, after: TreeSentence
     if (added) return focusOn(added);
   }
   if (edit.type === 'place') {
-    const category = findWord(edit.lexId)?.category;
     const phraseId = phraseAt(before.tree, edit.nodeId)?.id;
     const slots = nodes.find(({ id }) => id === phraseId)?.children ?? [];
     const placed = [...slots.filter(({ id }) => id === edit.nodeId), ...slots].find(
       ({ lexId }) => lexId === edit.lexId,
     );
-    // An article that the child has passed over is optional, so only slots to the right are offered unasked.
-    const next = placed && nodes.slice(nodes.indexOf(placed)).find((node) => isSlot(node) && isEmpty(node));
-    const gap = firstGap(after);
-    const isArticleOwed =
-      category === 'noun' && gap?.category === 'article' && slots.some(({ id }) => id === gap.nodeId);
-    if (isArticleOwed) return gap;
-    if (next) return focusOn(next);
-    return gap ?? (placed ? focusOn(placed) : keptFocus(after, focus));
+    return placed ? focusAfterWord(placed, after) : keptFocus(after, focus);
   }
   return keptFocus(after, focus);
 }

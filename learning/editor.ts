@@ -1,7 +1,7 @@
 /** A sentence in Create, with its selection, its history and what Twig has to say of the last change. */
 import { applyEdit, readyToEdit, type Edit } from '@/grammar/edits';
 import type { Level } from '@/grammar/entries';
-import { isTooLong, TOO_LONG } from '@/grammar/rules/judge';
+import { hasTooManySlots, isTooLong, TOO_LONG } from '@/grammar/rules/judge';
 import type { TreeSentence } from '@/grammar/tree';
 import { wordSentence } from '@/grammar/wording';
 import { focusAfter, keptFocus, openingFocus, type Focus } from '@/learning/create-focus';
@@ -31,7 +31,7 @@ export function edited(editor: Editor, edit: Edit, level: Level): Editor {
   const before = editor.sentence;
   const sentence = applyEdit(before, edit, level);
   if (sentence === before) return editor;
-  if (isTooLong(sentence)) return { ...editor, remarks: [TOO_LONG] };
+  if (edit.type === 'add' ? hasTooManySlots(sentence) : isTooLong(sentence)) return { ...editor, remarks: [TOO_LONG] };
   const remarks = explainChanges(wordSentence(before).tokens, wordSentence(sentence).tokens);
   return movedOn(editor, { sentence, focus: focusAfter(edit, before, sentence, editor.focus), remarks });
 }

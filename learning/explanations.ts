@@ -1,6 +1,6 @@
 /** Twig's one-line reasons. They read the reasons that the wording left on its tokens. */
 import { PARTS_OF_SPEECH } from '@/constants/strings';
-import { findWord, wordId } from '@/grammar/lexicon';
+import { findWordIn, wordId } from '@/grammar/lexicon';
 import type { Tag, TaggedWord } from '@/grammar/tagging';
 import { capitalized, type FormReason, type Token } from '@/grammar/wording';
 
@@ -23,11 +23,12 @@ export function splitAtChange(token: Token): [kept: string, changed: string] {
 function doer({ cause }: Token): string {
   if (!cause) return '';
   if (cause.category === 'pronoun') return `With “${plain(cause)}”`;
-  const noun = findWord(wordId('noun', cause.lemma));
-  const kind = noun?.category === 'noun' ? noun.kind : undefined;
   if (cause.reason === 'plural') return `Many ${plain(cause)}, so`;
-  if (kind === 'proper') return `${cause.text} is just one, so`;
-  return kind === 'count' ? `One ${plain(cause)}, so` : `With “${plain(cause)}”`;
+  const noun = findWordIn('noun', wordId('noun', cause.lemma));
+  const isName = noun?.kind === 'proper' || (noun?.usedAsName && cause.text !== cause.lemma);
+  if (isName) return `${cause.text} is just one, so`;
+  // "Cake" may not be one cake.
+  return noun?.kind === 'count' && !noun.countOrMass ? `One ${plain(cause)}, so` : `With “${plain(cause)}”`;
 }
 
 function because(token: Token, result: string): string {
@@ -43,7 +44,8 @@ const FORM_LINES: Partial<Record<FormReason, (token: Token) => string>> = {
       token,
       token.text === `${token.lemma}s` ? `“${token.lemma}” gets an s` : `“${token.lemma}” becomes “${token.text}”`,
     ),
-  otherDoers: (token) => because(token, `“${token.lemma}” needs no s`),
+  otherDoers: (token) =>
+    because(token, `“${token.lemma}” ${token.lemma.endsWith('s') ? 'stays the same' : 'needs no s'}`),
   past: ({ lemma, text }) => `In the past, “${lemma}” ${text === lemma ? 'stays the same' : `becomes “${text}”`}.`,
   afterWill: ({ lemma }) => `It has not happened yet, so “will” helps “${lemma}”.`,
   ongoing: ({ lemma, text }) => `It keeps going, so “${lemma}” becomes “${text}”.`,
@@ -59,20 +61,31 @@ export function explainForm(token: Token): string | undefined {
   return FORM_LINES[token.reason]?.(token) || undefined;
 }
 
-/** Why the forms changed between two wordings of a tree, at most two lines, in reading order. */
+/** What fits two lines of Twig's bubble on a phone. */
+export const BUBBLE_CHARACTERS = 70;
+
+/** A regular plural is no surprise, and a verb is the news only when the word before it holds none. */
+function newsIn({ reason, lemma, text }: Token): number {
+  if (reason === 'plural') return text.toLowerCase() === `${lemma}s` ? 0 : 2;
+  return reason === 'oneDoer' || reason === 'otherDoers' ? 1 : 2;
+}
+
+/** Why the forms changed between two wordings of a tree: two lines in reading order if they fit, or the more useful. */
 export function explainChanges(before: Token[], after: Token[]): string[] {
   const sameWord = (token: Token): Token | undefined =>
     before.find((old) => old.nodeId === token.nodeId && old.lemma === token.lemma && old.reason !== 'helper');
 
-  return after
+  const changes = after
     .filter((token) => {
       if (token.reason === 'helper') return false;
       const old = sameWord(token);
       if (old) return old.reason !== token.reason;
       return token.reason !== 'asListed';
     })
-    .flatMap((token) => explainForm(token) ?? [])
-    .slice(0, 2);
+    .filter(explainForm);
+  const [best, second] = [...changes].sort((a, b) => newsIn(b) - newsIn(a));
+  const lines = changes.filter((token) => token === best || token === second).map((token) => explainForm(token)!);
+  return lines.join(' ').length <= BUBBLE_CHARACTERS ? lines : [explainForm(best)!];
 }
 
 function isHelper(tokens: TaggedWord[], index: number): boolean {

@@ -16,7 +16,7 @@ export type LessonStep = { task: 'explore' | 'find'; say: string; cards: LessonC
 
 const LESSONS: Record<Skill, (Explore | Find)[]> = {
   noun: [
-    { say: 'A noun names a person, animal or thing. Tap each one!', cards: [['N:girl'], ['N:dog'], ['N:ball']] },
+    { say: 'A noun names a person, animal, place or thing. Tap!', cards: [['N:girl'], ['N:dog'], ['N:ball']] },
     { say: 'Find the noun. It names an animal.', right: 'N:cat', wrong: ['| V:sing', '| V:eat'] },
     {
       say: 'Tap to make more than one. Look for the s!',

@@ -31,9 +31,15 @@ export function perfectRunNeeded(window: AttemptWindow): number {
   return qualifies(next) ? 1 : 1 + perfectRunNeeded(next);
 }
 
+function recentRecord(window: AttemptWindow): string {
+  if (window.length === 0) return 'Play Challenge to earn stars.';
+  const sentences = `${window.length} ${window.length === 1 ? 'sentence' : 'sentences'}`;
+  return `You got ${window.filter(Boolean).length} of ${sentences} right on the first try.`;
+}
+
 export function standingOf({ level, paceMode }: Pace, window: AttemptWindow): Standing {
   const stars = window.filter(Boolean).length;
-  const mastery = { fraction: stars / WINDOW_SIZE, nextStep: `${stars} of your last ${WINDOW_SIZE} were all right.` };
+  const mastery = { fraction: stars / WINDOW_SIZE, nextStep: recentRecord(window) };
   if (paceMode === 'assigned') return { ...mastery, summary: 'Your teacher sets your level' };
   const next = nextLevel(level);
   if (!next) return { ...mastery, summary: `Top level! Mastery: ${stars} of ${WINDOW_SIZE}` };

@@ -36,9 +36,16 @@ function isOneOrMany(noun: Noun): boolean {
 }
 
 export const agreementItem: Maker<ChoiceItem> = (random, revisit) => {
-  const source = drawSource(random, revisit, hasPlainNumber);
+  // Most subjects are singular, so half of those are passed over, or the form with an s would usually win.
+  const source = drawSource(
+    random,
+    revisit,
+    (each) => hasPlainNumber(each) && (numberOf(each.subject) === 'pl' || chance(random, 0.5)),
+  );
+  // "They" under a picture of one person would blur the one-or-many rule that this drill teaches.
+  const unfit = numberOf(source.subject) === 'sg' ? ['it', 'they'] : ['it'];
   const pronouns = isA(source.noun, 'PERSON')
-    ? wordsAt('pronoun', 1).filter(({ lemma }) => lemma !== 'it')
+    ? wordsAt('pronoun', 1).filter(({ lemma }) => !unfit.includes(lemma))
     : pronounsFor(source.subject).slice(0, 1);
   const sentence = chance(random, 0.3) ? withSubjectWord(source, pick(random, pronouns)) : source.sentence;
   const { tokens } = wordSentence(sentence);
@@ -56,12 +63,11 @@ export const agreementItem: Maker<ChoiceItem> = (random, revisit) => {
 export const articleItem: Maker<ChoiceItem> = (random, revisit) => {
   // Few nouns start with a vowel sound, so "a" would nearly always win a fair draw.
   const vowelSound = chance(random, 0.5);
-  const vowelNouns = wordsAt('noun', 1).filter((noun) => noun.vowelSound && isA(noun, 'LIVING'));
-  const wished = revisit ?? (vowelSound ? pick(random, vowelNouns).id : undefined);
   const source = drawSource(
     random,
-    wished,
+    revisit,
     ({ noun, tokens }) => tokens[0].lemma === 'a' && (noun.id === revisit || noun.vowelSound === vowelSound),
+    wordsAt('noun', 1).filter((noun) => noun.vowelSound === vowelSound && noun.kind === 'count'),
   );
   return {
     drill: 'article',
@@ -75,17 +81,21 @@ export const articleItem: Maker<ChoiceItem> = (random, revisit) => {
 
 /** Pronouns that a teacher might let pass though the lexicon does not list them. They are never offered as wrong. */
 function arguablePronouns({ noun, subject }: Source): string[] {
-  if (numberOf(subject) === 'pl') return isA(noun, 'HUMAN') ? ['we'] : [];
+  if (numberOf(subject) === 'pl') return ['we'];
   if (isA(noun, 'HUMAN')) return ['they', ...(isA(noun, 'ADULT') ? [] : ['it'])];
-  const isOftenPersonified = ['ANIMAL', 'VEHICLE', 'TOY', 'SKY'].some((name) => isA(noun, name));
-  return isOftenPersonified && !noun.pronouns ? ['he', 'she'] : [];
+  // A ghost or a robot may be somebody, and a child's cow or kite may be a he.
+  if (noun.pronouns?.includes('he') && noun.pronouns.includes('she')) return ['they'];
+  return ['ANIMAL', 'VEHICLE', 'TOY', 'SKY'].some((name) => isA(noun, name)) ? ['he', 'she'] : [];
 }
 
 export const pronounItem: Maker<ChoiceItem> = (random, revisit) => {
   const source = drawSource(random, revisit, ({ noun }) => noun.kind === 'count' && !isOneOrMany(noun));
   const accepted = pronounsFor(source.subject).map(({ lemma }) => lemma);
   const arguable = arguablePronouns(source);
-  const wrong = ['he', 'she', 'it', 'they', 'we'].filter((lemma) => ![...accepted, ...arguable].includes(lemma));
+  // "We" teaches least, so it comes last.
+  const wrong = [...shuffled(random, ['he', 'she', 'it', 'they']), 'we'].filter(
+    (lemma) => ![...accepted, ...arguable].includes(lemma),
+  );
   const offered = [...accepted, ...wrong.slice(0, Math.max(1, 3 - accepted.length))];
 
   const words = source.tokens.slice(0, -1).map(({ text }) => text);

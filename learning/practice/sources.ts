@@ -3,7 +3,7 @@ import type { Entry, Noun, Verb } from '@/grammar/entries';
 import { generateSentence } from '@/grammar/generator/generate';
 import { findWord } from '@/grammar/lexicon';
 import { nounOf, verbOf } from '@/grammar/phrases';
-import type { Random } from '@/grammar/random';
+import { pick, type Random } from '@/grammar/random';
 import type { TreeNode, TreeSentence } from '@/grammar/tree';
 import { wordSentence, type Token } from '@/grammar/wording';
 
@@ -15,10 +15,18 @@ export type Maker<Item> = (random: Random, revisit?: string) => Item;
 
 const TRIES_WITH_THE_MISSED_WORD = 6;
 
-export function drawSource(random: Random, revisit: string | undefined, suits: (source: Source) => boolean): Source {
+/** `likely` holds words that often suit, to spare many tries where few sentences do. */
+export function drawSource(
+  random: Random,
+  revisit: string | undefined,
+  suits: (source: Source) => boolean,
+  likely: Entry[] = [],
+): Source {
   const missed = findWord(revisit);
   for (let tries = 0; ; tries++) {
-    const wish = missed?.minLevel === 1 && tries < TRIES_WITH_THE_MISSED_WORD ? { [missed.category]: missed.id } : {};
+    const word: Entry | undefined =
+      missed?.minLevel === 1 && tries < TRIES_WITH_THE_MISSED_WORD ? missed : pick(random, likely);
+    const wish = word ? { [word.category]: word.id } : {};
     const sentence = generateSentence(1, random, wish);
     const [subject, verbPhrase] = sentence.tree.children;
     const { tokens } = wordSentence(sentence);

@@ -43,8 +43,11 @@ export const orderItem: Maker<OrderItem> = (random, revisit) => {
   const inOrder = slotIds(sentence);
   let tiles = inOrder;
   while (tiles.join() === inOrder.join()) tiles = shuffled(random, inOrder);
-  const skill = inOrder.length === 2 ? 'pronoun' : 'noun';
-  return { drill: 'order', source: sentence, skill, wordId: source.noun.id, tiles, why: TWIG_SAYS.orderWhy };
+  const tested =
+    sentence === source.sentence
+      ? ({ skill: 'noun', wordId: source.noun.id } as const)
+      : ({ skill: 'pronoun' } as const);
+  return { drill: 'order', source: sentence, ...tested, tiles, why: TWIG_SAYS.orderWhy };
 };
 
 export const wholeItem: Maker<ChoiceItem> = (random, revisit) => {
@@ -55,6 +58,7 @@ export const wholeItem: Maker<ChoiceItem> = (random, revisit) => {
     revisit,
     ({ noun, verb, subject }) =>
       noun.sortable === true && verb.sortable === true && (lacks !== 'subject' || numberOf(subject) === 'sg'),
+    wordsAt('verb', 1).filter(({ sortable }) => sortable),
   );
   const removed = { nothing: undefined, verb: source.sentence.tree.children[1], subject: source.subject }[lacks];
   // Some whole sentences have two words, so that length does not give the answer away.
