@@ -4,7 +4,7 @@ import { Provider } from 'react-redux';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RootStack } from '@/app/root-stack';
-import { useWarmUp } from '@/app/use-warm-up';
+import { WarmUp } from '@/app/warm-up';
 import { CrashGuard } from '@/components/startup/crash-guard';
 import { StartupMessage } from '@/components/startup/startup-message';
 import { ToastHost } from '@/components/ui/notice-host';
@@ -13,7 +13,7 @@ import { useStartup } from '@/hooks/use-startup';
 
 export function App(): ReactElement {
   const startup = useStartup();
-  useWarmUp(startup.store !== undefined);
+
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />
@@ -29,6 +29,7 @@ export function App(): ReactElement {
           startup.message !== undefined && <StartupMessage message={startup.message} onRetry={startup.retry} />
         )}
       </Stage>
+      <WarmUp isOpen={startup.store !== undefined} />
     </SafeAreaProvider>
   );
 }

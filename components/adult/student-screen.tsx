@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { AvatarBadge } from '@/components/ui/avatar-badge';
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/dialog';
+import { Later } from '@/components/ui/later';
 import { Section } from '@/components/ui/section';
 import { Segments } from '@/components/ui/segments';
 import { Page } from '@/components/ui/window';
@@ -78,9 +79,11 @@ export function StudentScreen({ route }: ScreenProps<'Student'>): ReactElement |
       {progress && (
         <>
           <StudentStatistics statistics={progress[0]} />
-          <Section title="Level 1 skills">
-            <SkillBars memory={progress[1].memory} />
-          </Section>
+          <Later>
+            <Section title="Level 1 skills">
+              <SkillBars memory={progress[1].memory} />
+            </Section>
+          </Later>
         </>
       )}
       <Section title="Profile">

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { MissedSentence } from '@/components/challenge/missed-sentence';
 import { AppText } from '@/components/ui/app-text';
+import { Later } from '@/components/ui/later';
 import { Meter } from '@/components/ui/meter';
 import { Section } from '@/components/ui/section';
 import { TAGS } from '@/grammar/tagging';
@@ -39,9 +40,11 @@ export function StudentStatistics({ statistics }: { statistics: Statistics }): R
       </Section>
       <Section title="Latest missed sentences">
         {latestMisses.length === 0 && <AppText isSoft>None missed.</AppText>}
-        {latestMisses.map((outcome, index) => (
-          <MissedSentence key={index} outcome={outcome} />
-        ))}
+        <Later>
+          {latestMisses.map((outcome, index) => (
+            <MissedSentence key={index} outcome={outcome} />
+          ))}
+        </Later>
       </Section>
     </>
   );

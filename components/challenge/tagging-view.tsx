@@ -9,6 +9,7 @@ import { CategoryKey } from '@/components/ui/category-key';
 import { DrillFrame } from '@/components/ui/drill-frame';
 import { HearButton } from '@/components/ui/hear-button';
 import { Icon } from '@/components/ui/icon';
+import { Later } from '@/components/ui/later';
 import { MascotSays } from '@/components/ui/mascot-says';
 import { resultOf } from '@/components/ui/result-mark';
 import { SentenceScene } from '@/components/ui/scene';
@@ -113,7 +114,9 @@ export function TaggingView({ round }: { round: Round }): ReactElement {
         </View>
       </View>
       {isRevealed ? (
-        <Reveal round={round} />
+        <Later>
+          <Reveal round={round} />
+        </Later>
       ) : (
         <View role="group" aria-label="Tags" style={surfaces.wrap}>
           {TAGS.map((tag) => (

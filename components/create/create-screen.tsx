@@ -51,8 +51,8 @@ function Bench({ workbench }: { workbench: Workbench }): ReactElement {
 
   const actions = useDrawerActions();
   const { carried, finger, drag } = useWordDrag((word, point) => {
-    const node = canvas.current?.nodeUnder(point);
-    if (node) actions.place(word, node.id);
+    const node = point && canvas.current?.nodeUnder(point);
+    if (node || !point) actions.place(word, node?.id);
   });
   const select = useCallback((id: string) => void dispatch(selectNode(id)), [dispatch]);
 

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -15,23 +15,30 @@ export type WordDrag = {
   isDragging: () => boolean;
 };
 
-type OnDrop = (word: Entry, at: Point) => void;
+/** A finger that wobbled but hardly travelled meant a tap, and gives no place. */
+type OnDrop = (word: Entry, at: Point | undefined) => void;
 
-const LIFT_DISTANCE = 10;
+/** Under the 8 dp at which Android's scroll views take a touch for themselves. */
+const LIFT_DISTANCE = 6;
 const SCROLL_DISTANCE = 24;
+const WOBBLE_DISTANCE = 14;
 
 /** Moving up or down lifts a word; moving sideways is left to the drawer's scrolling. */
-function wordDrag(finger: SharedValue<Point>, onCarry: (word: Entry | undefined) => void, onDrop: OnDrop): WordDrag {
+function wordDrag(
+  finger: SharedValue<Point>,
+  onCarry: (word: Entry | undefined) => void,
+): WordDrag & { dropWith: (handler: OnDrop) => void } {
   let touched: Entry | undefined;
   let lifted: Entry | undefined;
+  let onDrop: OnDrop | undefined;
 
   function lift(): void {
     lifted = touched;
     onCarry(lifted);
   }
 
-  function release(at: Point | undefined): void {
-    if (lifted && at) onDrop(lifted, at);
+  function release(isDropped: boolean, at: Point, distance: number): void {
+    if (lifted && isDropped) onDrop?.(lifted, distance < WOBBLE_DISTANCE ? undefined : at);
     touched = undefined;
     onCarry(undefined);
     setTimeout(() => (lifted = undefined));
@@ -46,11 +53,16 @@ function wordDrag(finger: SharedValue<Point>, onCarry: (word: Entry | undefined)
       scheduleOnRN(lift);
     })
     .onUpdate(({ absoluteX, absoluteY }) => finger.set({ x: absoluteX, y: absoluteY }))
-    .onFinalize(({ absoluteX, absoluteY }, isDropped) => {
-      scheduleOnRN(release, isDropped ? { x: absoluteX, y: absoluteY } : undefined);
+    .onFinalize(({ absoluteX, absoluteY, translationX, translationY }, isDropped) => {
+      scheduleOnRN(release, isDropped, { x: absoluteX, y: absoluteY }, Math.hypot(translationX, translationY));
     });
 
-  return { gesture, touch: (word) => void (touched = word), isDragging: () => lifted !== undefined };
+  return {
+    gesture,
+    touch: (word) => void (touched = word),
+    isDragging: () => lifted !== undefined,
+    dropWith: (handler) => void (onDrop = handler),
+  };
 }
 
 /** `finger` is a place in the window, and moves without a React render. */
@@ -61,6 +73,7 @@ export function useWordDrag(onDrop: OnDrop): {
 } {
   const finger = useSharedValue<Point>({ x: 0, y: 0 });
   const [carried, setCarried] = useState<Entry>();
-  const drag = useMemo(() => wordDrag(finger, setCarried, onDrop), [finger, onDrop]);
+  const [drag] = useState(() => wordDrag(finger, setCarried));
+  useEffect(() => drag.dropWith(onDrop), [drag, onDrop]);
   return { drag, finger, carried };
 }

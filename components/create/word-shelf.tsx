@@ -1,11 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { WordDrag } from '@/components/create/use-word-drag';
 import { TEXT_SCALE } from '@/components/ui/app-text';
 import { RoundButton } from '@/components/ui/button';
+import { LongList, type LongListHandle } from '@/components/ui/long-list';
 import { textWidth } from '@/components/ui/text-width';
 import { WordTile } from '@/components/ui/word-tile';
 import { fontSize, outline, space, target } from '@/constants/theme';
@@ -33,7 +33,8 @@ const PAGE_SHARE = 0.6;
 /** The drawer's words, in columns that scroll sideways. A mouse cannot drag a list along, so it gets arrows. */
 export function WordShelf({ words, isTall, drag, onPick }: Props): ReactElement {
   const { width, isShort } = useViewport();
-  const list = useRef<FlashListRef<Entry[]>>(null);
+  const list = useRef<LongListHandle>(null);
+  const scrolled = useRef({ pageKey: '', offset: 0 });
   const usualRows = isShort || TEXT_SCALE > 1.3 ? 1 : 2;
   const rowHeight = Math.round(26 * TEXT_SCALE) + (isShort ? 36 : 54) + space.xs;
   const height = usualRows * rowHeight + (isTall ? target.child + outline.lip + space.xs : 0) - space.xs;
@@ -45,12 +46,12 @@ export function WordShelf({ words, isTall, drag, onPick }: Props): ReactElement 
     words.slice(index * rows, (index + 1) * rows),
   );
 
-  useEffect(() => {
-    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [words]);
+  // A new page of words is a new list, which starts at its beginning.
+  const pageKey = words[0]?.id;
 
   function page(direction: 1 | -1): void {
-    const offset = (list.current?.getAbsoluteLastScrollOffset() ?? 0) + direction * width * PAGE_SHARE;
+    const offset =
+      (scrolled.current.pageKey === pageKey ? scrolled.current.offset : 0) + direction * width * PAGE_SHARE;
     list.current?.scrollToOffset({ offset: Math.max(0, offset), animated: true });
   }
 
@@ -101,15 +102,15 @@ export function WordShelf({ words, isTall, drag, onPick }: Props): ReactElement 
               {columns.map((item, index) => renderColumn({ item, index }))}
             </View>
           ) : (
-            <FlashList
+            <LongList
+              key={pageKey}
               ref={list}
               contentContainerStyle={styles.content}
               data={columns}
-              drawDistance={LEAST_TILE_WIDTH}
               horizontal
-              maintainVisibleContentPosition={{ disabled: true }}
+              onScroll={({ nativeEvent }) => (scrolled.current = { pageKey, offset: nativeEvent.contentOffset.x })}
               renderItem={renderColumn}
-              showsHorizontalScrollIndicator={false}
+              screenful={Math.ceil(width / (LEAST_TILE_WIDTH + space.xs))}
             />
           )}
         </View>

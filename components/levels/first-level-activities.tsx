@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SkillBars } from '@/components/levels/skill-bars';
 import { PracticeTiles } from '@/components/practice/practice-tiles';
 import { CategoryKey } from '@/components/ui/category-key';
+import { Later } from '@/components/ui/later';
 import { ResultMark } from '@/components/ui/result-mark';
 import { Section } from '@/components/ui/section';
 import { surfaces } from '@/components/ui/surfaces';
@@ -38,9 +39,11 @@ export function FirstLevelActivities(): ReactElement {
         </Section>
       )}
       <PracticeTiles title="Practice" plans={['mixed', ...DRILLS]} />
-      <Section title="Your skills">
-        <SkillBars memory={memory} />
-      </Section>
+      <Later>
+        <Section title="Your skills">
+          <SkillBars memory={memory} />
+        </Section>
+      </Later>
     </>
   );
 }

@@ -4,6 +4,7 @@ import { FirstLevelActivities } from '@/components/levels/first-level-activities
 import { UnlockList } from '@/components/levels/unlock-list';
 import { SentencePanel } from '@/components/sentences/sentence-panel';
 import { AppText } from '@/components/ui/app-text';
+import { Later } from '@/components/ui/later';
 import { Section } from '@/components/ui/section';
 import { Page } from '@/components/ui/window';
 import { STANDARDS } from '@/constants/standards';
@@ -16,9 +17,8 @@ export function LevelScreen({ route }: ScreenProps<'Level'>): ReactElement {
   const { level } = route.params;
   const navigation = useAppNavigation();
   const structure = readNotation(LEVEL_TABLE[level].example);
-  return (
-    <Page title={`Level ${level}: ${LEVEL_TABLE[level].title}`} onBack={navigation.goBack}>
-      {level === 1 && <FirstLevelActivities />}
+  const about = (
+    <>
       <Section title="What it adds">
         <UnlockList level={level} />
       </Section>
@@ -30,6 +30,18 @@ export function LevelScreen({ route }: ScreenProps<'Level'>): ReactElement {
           {[...STANDARDS[level], ...STANDARDS.all].map(({ code, skill }) => `${code} · ${skill}`).join('\n')}
         </AppText>
       </Section>
+    </>
+  );
+  return (
+    <Page title={`Level ${level}: ${LEVEL_TABLE[level].title}`} onBack={navigation.goBack}>
+      {level === 1 ? (
+        <>
+          <FirstLevelActivities />
+          <Later>{about}</Later>
+        </>
+      ) : (
+        about
+      )}
     </Page>
   );
 }

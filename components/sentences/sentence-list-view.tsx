@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LongList } from '@/components/ui/long-list';
 import { Scroller } from '@/components/ui/scroller';
 import { surfaces } from '@/components/ui/surfaces';
 import { space } from '@/constants/theme';
@@ -11,18 +11,19 @@ import type { ListedSentence } from '@/types/sentence';
 
 type Props = { list: PagedSentences; empty: ReactElement; renderRow: (sentence: ListedSentence) => ReactElement };
 
+const ROWS_IN_VIEW = 9;
+
 export function SentenceListView({ list, empty, renderRow }: Props): ReactElement | null {
   if (!list.sentences) return null;
   if (list.sentences.length === 0) return <Scroller contentContainerStyle={styles.empty}>{empty}</Scroller>;
   return (
-    <FlashList
+    <LongList
       contentContainerStyle={styles.list}
       data={list.sentences}
       keyExtractor={({ id }) => id}
-      // The newest entry goes on top, where it must be seen.
-      maintainVisibleContentPosition={{ disabled: true }}
+
       onEndReached={list.loadMore}
-      onEndReachedThreshold={1}
+      screenful={ROWS_IN_VIEW}
       onScroll={noteActivity}
       renderItem={({ item }) => <View style={[surfaces.column, styles.row]}>{renderRow(item)}</View>}
     />

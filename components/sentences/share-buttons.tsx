@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { drawableTree } from '@/components/sentences/sentence-panel';
 import { ShareCard } from '@/components/sentences/share-card';
 import { Button } from '@/components/ui/button';
+import { Later } from '@/components/ui/later';
 import { surfaces } from '@/components/ui/surfaces';
 import { useAppDispatch, useFlag } from '@/hooks/use-store';
 import { outlineOf } from '@/learning/outline';
@@ -27,7 +28,11 @@ export function ShareButtons({ sentence }: { sentence: SavedSentence }): ReactEl
 
   return (
     <View style={surfaces.wrap}>
-      {hasImage && <ShareCard ref={card} sentence={tree} text={sentence.text} />}
+      {hasImage && (
+        <Later>
+          <ShareCard ref={card} sentence={tree} text={sentence.text} />
+        </Later>
+      )}
       {hasImage && (
         <Button
           label="Share as image"
