@@ -1,9 +1,7 @@
 import type { Category } from '@/grammar/entries';
+import { TAGS } from '@/grammar/tags';
 import type { TreeSentence } from '@/grammar/tree';
 import { wordSentence } from '@/grammar/wording';
-
-/** The five tags of Challenge, in the order of its palette. */
-export const TAGS = ['article', 'noun', 'verb', 'adjective', 'preposition'] as const satisfies Category[];
 
 export type Tag = (typeof TAGS)[number];
 export type TaggedWord = { text: string; category: Category; scored: boolean };

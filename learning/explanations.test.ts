@@ -1,5 +1,6 @@
 import { readNotation } from '@/grammar/notation';
-import { taggedWords, TAGS } from '@/grammar/tagging';
+import { taggedWords } from '@/grammar/tagging';
+import { TAGS } from '@/grammar/tags';
 import { wordSentence } from '@/grammar/wording';
 import { explainChanges, explainForm, explainWord, hintFor, splitAtChange } from '@/learning/explanations';
 

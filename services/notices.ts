@@ -1,4 +1,3 @@
-
 import { createSignal } from '@/services/signal';
 import { Toast } from '@/services/toast';
 

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import { LEVELS } from '@/grammar/levels';
 import { isWellFormed } from '@/grammar/rules/shape';
-import { TAGS } from '@/grammar/tagging';
+import { TAGS } from '@/grammar/tags';
 import { PHRASE_TYPES, SLOT_CATEGORIES, SLOT_TYPES, type TreeNode } from '@/grammar/tree';
 
 export const LevelSchema = v.picklist(LEVELS, 'A level is 1, 2, 3 or 4');

@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Later } from '@/components/ui/later';
 import { Meter } from '@/components/ui/meter';
 import { Section } from '@/components/ui/section';
-import { TAGS } from '@/grammar/tagging';
+import { TAGS } from '@/grammar/tags';
 import type { Statistics, Tally } from '@/services/database/statistics';
 
 function percent({ right, total }: Tally): string {

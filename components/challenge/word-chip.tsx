@@ -5,8 +5,10 @@ import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
 import { CategoryLabel } from '@/components/ui/category-label';
 import { Key } from '@/components/ui/key';
 import { RESULT_FILLS, ResultMark, type Result } from '@/components/ui/result-mark';
-import { colors, space } from '@/constants/theme';
+import { zoomToFit } from '@/components/ui/text-width';
+import { colors, fontSize, space } from '@/constants/theme';
 import type { Tag, TaggedWord } from '@/grammar/tagging';
+import { useViewport } from '@/hooks/use-viewport';
 
 type Props = {
   word: TaggedWord;
@@ -19,7 +21,12 @@ type Props = {
   onPress: () => void;
 };
 
+/** What the page's, the panel's and the chip's own padding take from the window's width. */
+const MARGINS = 80;
+
 export function WordChip({ word, isLast, tag, result, isSelected, zoom, onPress }: Props): ReactElement {
+  const { width } = useViewport();
+  const text = isLast ? `${word.text}.` : word.text;
   const shownTag = word.scored ? tag : word.category;
   const label = [word.text, shownTag ?? 'no tag', word.scored ? result : 'not scored'].filter(Boolean).join(', ');
   const tagZoom = zoom > 1 ? 1.2 : 1;
@@ -35,8 +42,8 @@ export function WordChip({ word, isLast, tag, result, isSelected, zoom, onPress 
       selectedFill={result && fill}
       onPress={onPress}
     >
-      <AppText variant="bigWord" zoom={zoom}>
-        {isLast ? `${word.text}.` : word.text}
+      <AppText variant="bigWord" zoom={Math.min(zoom, zoomToFit(text, fontSize.title, width - MARGINS))}>
+        {text}
       </AppText>
       <View style={[styles.tag, { height: 20 * TEXT_SCALE * tagZoom }]}>
         {shownTag ? (

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { GalleryShare } from '@/components/sentences/gallery-share';
-import { AppText } from '@/components/ui/app-text';
 import { Dialog } from '@/components/ui/dialog';
-import { Hearable } from '@/components/ui/hearable';
 import { MascotSays } from '@/components/ui/mascot-says';
 import { SentenceScene } from '@/components/ui/scene';
+import { SentenceText } from '@/components/ui/sentence-text';
 import { SummaryButtons } from '@/components/ui/summary-buttons';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppDispatch } from '@/hooks/use-store';
@@ -30,11 +29,7 @@ export function SavedDialog({ sentence, idea }: { sentence: SavedSentence; idea:
       footer={<SummaryButtons label="New sentence" icon="add" onMore={startNext} onDone={finish} />}
     >
       {structure && <SentenceScene tree={structure.tree} height={112} />}
-      <Hearable text={text}>
-        <AppText variant="bigWord" isCentered>
-          {text}
-        </AppText>
-      </Hearable>
+      <SentenceText text={text} />
       <GalleryShare sentence={sentence} onShare={() => dispatch(shareJustSaved())} />
       <MascotSays mood="cheering" text={idea} isCompact />
     </Dialog>

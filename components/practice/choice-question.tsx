@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
 import { CategoryKey } from '@/components/ui/category-key';
-import { Hearable } from '@/components/ui/hearable';
 import { RESULT_FILLS, ResultMark, resultOf } from '@/components/ui/result-mark';
 import { Scene } from '@/components/ui/scene';
+import { SentenceText } from '@/components/ui/sentence-text';
 import { surfaces } from '@/components/ui/surfaces';
 import { WordTile } from '@/components/ui/word-tile';
 import { space } from '@/constants/theme';
@@ -27,11 +26,7 @@ export function ChoiceQuestion({ item, chosen, isChecked, onChoose }: Props): Re
     <>
       <View style={[surfaces.paper, styles.panel]}>
         <Scene pictures={item.picture ? [item.picture] : []} height={isShort ? 72 : 124 * zoom} />
-        <Hearable text={text}>
-          <AppText variant="bigWord" zoom={zoom} isCentered>
-            {text}
-          </AppText>
-        </Hearable>
+        <SentenceText text={text} zoom={zoom} />
       </View>
       <View role="group" aria-label="Choices" style={[surfaces.wrap, styles.choices]}>
         {item.choices.map(({ label, isRight, category, picture }) => {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { TreePanel } from '@/components/tree/tree-panel';
 import { AppText } from '@/components/ui/app-text';
-import { Hearable } from '@/components/ui/hearable';
+import { SentenceText } from '@/components/ui/sentence-text';
 import { findWord } from '@/grammar/lexicon';
 import { nodesOf, type TreeSentence } from '@/grammar/tree';
 import type { SavedSentence } from '@/types/sentence';
@@ -20,11 +20,7 @@ export function SentencePanel({ sentence }: { sentence: Shown }): ReactElement {
   const tree = drawableTree(sentence);
   return (
     <>
-      <Hearable text={sentence.text}>
-        <AppText variant="bigWord" isCentered>
-          {sentence.text}
-        </AppText>
-      </Hearable>
+      <SentenceText text={sentence.text} />
       {tree ? (
         <TreePanel sentence={tree} hasPictures={sentence.level === 1} />
       ) : (

@@ -15,7 +15,7 @@ export function StartupMessage({ message, action = 'Try again', onRetry }: Props
   return (
     <Outdoors>
       <View role="alert" style={[surfaces.card, styles.card]}>
-        <AppText role="heading" aria-level={1} variant="strong" isSoft isCentered>
+        <AppText role="heading" variant="strong" isSoft isCentered>
           {APP_NAME}
         </AppText>
         <EmptyState mood="oops" message={message}>

@@ -13,6 +13,7 @@ export function AppText({ variant = 'body', isCentered, isSoft, zoom = 1, style,
   return (
     <Text
       allowFontScaling={false}
+      aria-level={props.role === 'heading' ? 1 : undefined}
       style={[
         variants[variant],
         isCentered && styles.centered,

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
+import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
 import { Hearable } from '@/components/ui/hearable';
 import { Mascot, type Mood } from '@/components/ui/mascot';
 import { surfaces } from '@/components/ui/surfaces';
@@ -49,7 +49,7 @@ export function MascotSays({ text, mood, size = 72, action, isCompact }: Props):
   return (
     <View style={styles.row}>
       <View>
-        <Mascot mood={mood} size={size * zoom} />
+        <Mascot mood={mood} size={TEXT_SCALE > 1.3 ? Math.min(size, 48) : size * zoom} />
       </View>
       <View role="status" aria-live="polite" style={styles.bubbleRoom}>
         <Hearable text={text} style={[surfaces.outlined, styles.bubble, fill]}>
@@ -67,8 +67,9 @@ export function MascotSays({ text, mood, size = 72, action, isCompact }: Props):
 const TAIL = 12;
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', gap: space.sm },
-  bubbleRoom: { flex: 1, justifyContent: 'center' },
+  row: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, justifyContent: 'flex-end' },
+  // With large text the action moves to a line of its own.
+  bubbleRoom: { flexBasis: 115 * TEXT_SCALE, flexGrow: 1, justifyContent: 'center' },
   bubble: { borderRadius: radius.button },
   tail: {
     borderBottomWidth: outline.thin,

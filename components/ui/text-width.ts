@@ -13,3 +13,8 @@ export function textWidth(text: string, size: number): number {
   for (const letter of text) ems += WIDTHS.find(([letters]) => letters.test(letter))?.[1] ?? 0.6;
   return Math.ceil(ems * size * TEXT_SCALE);
 }
+
+/** The largest zoom at which each word of a text fits a line. */
+export function zoomToFit(text: string, size: number, room: number): number {
+  return room / Math.max(...text.split(' ').map((word) => textWidth(word, size)));
+}

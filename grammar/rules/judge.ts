@@ -1,11 +1,12 @@
 /** The one set of rules, for Save and for the generator alike. */
 import { LIMITS } from '@/grammar/levels';
-import type { Finding } from '@/grammar/rules/findings';
+import { findWord } from '@/grammar/lexicon';
+import { clash, type Finding } from '@/grammar/rules/findings';
 import { unkindActions, unkindDescriptions } from '@/grammar/rules/kindness';
 import { judgeNounPhrase, judgePrepositionalPhrase } from '@/grammar/rules/noun-phrase';
-import { isWellFormed, unknownWords } from '@/grammar/rules/shape';
+import { isWellFormed } from '@/grammar/rules/shape';
 import { judgeVerbPhrase } from '@/grammar/rules/verb-phrase';
-import { isEmpty, isSlot, lineageOf, nodesOf, type TreeNode, type TreeSentence } from '@/grammar/tree';
+import { categoryOf, isEmpty, isSlot, lineageOf, nodesOf, type TreeNode, type TreeSentence } from '@/grammar/tree';
 import { wordSentence } from '@/grammar/wording';
 
 /** Save is on exactly when there are no problems. */
@@ -37,6 +38,12 @@ export function judge(sentence: TreeSentence): Verdict {
 export function clashingNodes({ tree }: TreeSentence, { problems }: Verdict): Set<string> {
   const clashes = problems.filter(({ kind }) => kind === 'clash');
   return new Set(clashes.flatMap(({ nodeId }) => nodesOf(lineageOf(tree, nodeId)[0])).map(({ id }) => id));
+}
+
+function unknownWords(tree: TreeNode): Finding[] {
+  return nodesOf(tree)
+    .filter((node) => node.lexId !== null && (findWord(node.lexId)?.category ?? 'unknown') !== categoryOf(node))
+    .map((node) => clash(node, 'I do not know this word. Pick a new one.'));
 }
 
 function findingsOf(sentence: TreeSentence): Finding[] {

@@ -1,7 +1,5 @@
 import { LIMITS } from '@/grammar/levels';
-import { findWord } from '@/grammar/lexicon';
-import { clash, type Finding } from '@/grammar/rules/findings';
-import { categoryOf, isSlot, nodesOf, type PhraseType, type TreeNode } from '@/grammar/tree';
+import { isSlot, nodesOf, type PhraseType, type TreeNode } from '@/grammar/tree';
 
 const PHRASES = `(PP ){0,${LIMITS.prepositionalPhrases}}`;
 
@@ -19,10 +17,4 @@ function fits(node: TreeNode): boolean {
 
 export function isWellFormed(tree: TreeNode): boolean {
   return tree.type === 'S' && nodesOf(tree).every(fits);
-}
-
-export function unknownWords(tree: TreeNode): Finding[] {
-  return nodesOf(tree)
-    .filter((node) => node.lexId !== null && (findWord(node.lexId)?.category ?? 'unknown') !== categoryOf(node))
-    .map((node) => clash(node, 'I do not know this word. Pick a new one.'));
 }

@@ -43,5 +43,7 @@ export function addHeadTags(folder: string): void {
   const file = path.join(folder, 'index.html');
   const html = readFileSync(file, 'utf8');
   if (!html.includes(MARKER)) throw new Error(`public/index.html must hold the line ${MARKER}`);
-  writeFileSync(file, html.replace(MARKER, tags.join('\n    ')));
+  // A shared image is drawn from a copy of the page, which would fetch each link again, offline too.
+  const page = html.replace(MARKER, tags.join('\n    ')).replaceAll('<link ', '<link data-html2canvas-ignore ');
+  writeFileSync(file, page);
 }

@@ -1,7 +1,8 @@
 /** Running totals are kept with each attempt, so the adult's page reads a few rows however many attempts there are. */
 import * as v from 'valibot';
 
-import { TAGS, type Tag } from '@/grammar/tagging';
+import type { Tag } from '@/grammar/tagging';
+import { TAGS } from '@/grammar/tags';
 import { isPerfect } from '@/learning/scoring';
 import type { Sql } from '@/services/database/connection';
 import { jsonColumn, selectRows } from '@/services/database/rows';

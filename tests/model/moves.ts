@@ -1,6 +1,7 @@
 /** Each move gets the tablet ready for one write, and says what that write should do to the model. */
 import { chance, pick, type Random } from '@/grammar/random';
-import { TAGS, type Tag } from '@/grammar/tagging';
+import type { Tag } from '@/grammar/tagging';
+import { TAGS } from '@/grammar/tags';
 import {
   addStudent,
   chooseLevel,
