@@ -27,9 +27,17 @@ function mayFollow(first: Adjective, second: Adjective): boolean {
 
 /** A trait tells why someone acts. It has no point on a bystander ("raced the thirsty student") or in a mishap. */
 function hasAPoint(adjective: Adjective, noun: Noun, role: Role, { verb }: Draft): boolean {
-  if (!isA(noun, 'LIVING')) return true;
   const deeds = deedsOf(adjective);
+  // Neither a topic ("about enormous whales") nor a landmark ("the hens near the squeaky gate") needs describing.
+  if (typeof role === 'object' && role.on === 'noun') return false;
+  if (!isA(noun, 'LIVING')) {
+    // A thing's state is the reason for a deed (mopped the dirty floor), and praise is idle in a chore.
+    if (deeds) return deeds.includes(verb.lemma) && role === 'object';
+    if (adjective.order === 'color' && role === 'object') return isIn('appraising', verb) || isIn('showy', verb);
+    return !['opinion', 'shape'].includes(adjective.order) || role === 'subject' || isIn('appraising', verb);
+  }
   if (deeds) return role === 'subject' && deeds.includes(verb.lemma);
+  if (role !== 'subject' && adjective.order === 'opinion' && !isIn('appraising', verb)) return false;
   if (!isA(noun, 'PERSON') || (role === 'subject' && isA(noun, 'STORYFOLK'))) return true;
   if (role !== 'subject' || isIn('involuntary', verb)) return false;
   return adjective.order !== 'opinion' || isIn('social', verb);

@@ -18,11 +18,14 @@ const NATURAL_FORMS: [Selection, string[]][] = [
   [['today'], ['past', 'future', 'present+ing', 'future+ing']],
   [['overnight'], ['past', 'future']],
   [['now'], ['present+ing']],
-  [['again'], ['past', 'future', 'present+ing', 'past+ing']],
-  [['sometimes', 'occasionally'], ['present']],
-  [['HOW_OFTEN'], ['present', 'past']],
+  [['again'], ['past', 'future', 'present+ing']],
   [
-    ['early', 'late', 'immediately', 'easily', 'completely', 'correctly'],
+    ['quickly', 'briefly', 'gradually', 'thoroughly', 'clearly'],
+    ['present', 'past'],
+  ],
+  [['HOW_OFTEN'], ['present']],
+  [
+    ['early', 'late', 'immediately', 'easily', 'completely', 'correctly', 'well'],
     ['present', 'past', 'future'],
   ],
   [
@@ -31,26 +34,30 @@ const NATURAL_FORMS: [Selection, string[]][] = [
   ],
 ];
 const HABIT = ['HOW_OFTEN', '-again'];
+const VAGUE_TIME = ['soon', 'later'];
 const TELL_WHEN = ['before', 'during', 'after', 'until'];
 const TIME = ['WHEN', 'HOW_OFTEN', 'early', 'late'];
 
 function fits(
   adverb: Adverb,
-  { plan, verb }: Draft,
+  { plan, verb, use }: Draft,
   { hasObject, preposition, isSubjectPlaced }: Surroundings,
 ): boolean {
   const hasPhrase = preposition !== undefined;
   const form = plan.tense + (plan.wants.has('progressive') ? '+ing' : '');
+  // "The girl under the tree" is there just now, so she does nothing often or tomorrow.
+  if (isSubjectPlaced && selects(TIME, adverb)) return false;
   const [, forms] = NATURAL_FORMS.find(([adverbs]) => selects(adverbs, adverb)) ?? [];
   if (forms && !forms.includes(form)) return false;
   // Nobody eats one apple often, and "often" is stiff after a phrase.
   if ((hasObject || hasPhrase) && selects(HABIT, adverb)) return false;
-  if (hasObject && hasPhrase && adverb.lemma === 'again') return false;
+  if (adverb.lemma === 'again' && (hasPhrase || !use.adverbs?.includes('again'))) return false;
+  if (hasPhrase && selects(VAGUE_TIME, adverb)) return false;
   if (hasPhrase && isIn('involuntary', verb)) return false;
   if (hasPhrase && TELL_WHEN.includes(preposition) && selects(['WHEN'], adverb)) return false;
   if (adverb.place) return !hasPhrase && !isSubjectPlaced;
-  // After a phrase or a bare future, only a time sounds natural: "waited at the station quietly" strands its adverb.
-  return !(hasPhrase || form === 'future+ing' || (form === 'future' && !hasObject)) || selects(TIME, adverb);
+  // After a phrase or in the future, only a time sounds natural: "waited at the station quietly" strands its adverb.
+  return !(hasPhrase || plan.tense === 'future') || selects(TIME, adverb);
 }
 
 export function pickAdverb(draft: Draft, surroundings: Surroundings): Adverb | undefined {

@@ -17,20 +17,21 @@ export function tellsWhere({ place, lemma }: Preposition): boolean {
 }
 
 function mayHang(preposition: Preposition, noun: Noun, role: Role, { verb, use, plan }: Draft): boolean {
+  // A plate of muffins can be carried, but not washed or filled.
+  if (preposition.lemma === 'of' && (isA(noun, 'CONTAINER') || isA(noun, 'DISHWARE')))
+    return role === 'object' && isIn('conveys', verb);
   if (role === 'subject') {
+    // Telling people apart by a place, a hat or a home town suits a meeting, not a nap or a chore.
+    if (isA(noun, 'PERSON') && !isIn('social', verb)) return false;
     // The cat on the bed can yawn, but it cannot climb a tree.
     if (tellsWhere(preposition))
       return plan.tense !== 'future' && isIn('onTheSpot', verb) && (!use.objects || isIn('plain', verb));
-    // Telling people apart by a hat or a home town suits a meeting, not a chore.
     return !isA(noun, 'LIVING') || isIn('social', verb);
   }
   if (use.phrases?.[preposition.lemma]) return false;
-  // A box of crayons can be carried, but it has no room for anything to go into it.
-  if ((role !== 'object' || isIn('fills', verb)) && isA(noun, 'CONTAINER')) return false;
+  if (preposition.lemma === 'about' && !isIn('topical', verb)) return false;
   // "Saw the cat on the bed" has two trees. Liking happens nowhere, so "likes the cat on the bed" has one.
-  return (
-    BINDING.includes(preposition.lemma) || (role === 'object' && plan.tense !== 'future' && isIn('attitude', verb))
-  );
+  return BINDING.includes(preposition.lemma) || (role === 'object' && plan.tense !== 'future' && isIn('fond', verb));
 }
 
 const linksByNoun = new Map<Noun, Link[]>();

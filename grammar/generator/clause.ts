@@ -19,10 +19,9 @@ export function buildClause(draft: Draft): TreeNode | undefined {
 
   const subject = buildNounPhrase(draft, { selection: use.subjects, role: 'subject', withPhrase: host === 'subject' });
   if (!subject) return undefined;
-  // The future progressive tells of a plan, and only people make plans.
-  const isLookingAhead = plan.tense === 'future' && plan.wants.has('progressive');
-  if (isLookingAhead && nounOf(subject) && !isA(nounOf(subject), 'HUMAN')) return undefined;
+  if (plan.tense === 'future' && !canBeForetold(draft, nounOf(subject))) return undefined;
   const doers = numberOf(subject);
+  if (doers === 'pl' && isIn('solitary', verb)) return undefined;
   const onSubject = prepositionOf(childOf(subject, 'PP'));
   const isSubjectPlaced = onSubject !== undefined && tellsWhere(onSubject);
 
@@ -50,6 +49,12 @@ export function buildClause(draft: Draft): TreeNode | undefined {
 
   const predicate = [slotWith(verb), object, onVerb, adverb && slotWith(adverb)].filter((node) => node !== undefined);
   return phrase('S', [subject, phrase('VP', predicate)]);
+}
+
+/** Only people make plans, which is also what the future progressive tells of. A pronoun comes as no noun. */
+function canBeForetold({ verb, plan }: Draft, doer: Noun | undefined): boolean {
+  if (!doer || isA(doer, 'HUMAN')) return isIn('planned', verb) || isIn('scheduled', verb);
+  return isIn('foreseen', verb) && !plan.wants.has('progressive');
 }
 
 function hostsIn({ use }: Draft): Host[] {

@@ -50,7 +50,7 @@ export function buildNounPhrase(draft: Draft, order: NounPhraseOrder): TreeNode 
     selection,
     (candidate) =>
       (suits?.(candidate) ?? true) &&
-      (!isA(candidate, 'ROLE') || selection.includes(candidate.lemma) || isPlainDeed(draft, role)) &&
+      (!bringsASetting(candidate) || selection.includes(candidate.lemma) || isPlainDeed(draft, role)) &&
       !(role === 'object' && candidate.kind === 'mass' && isIn('wantsAny', draft.verb)) &&
       (!withPhrase || canHost(candidate)),
   );
@@ -87,8 +87,13 @@ export function buildPhrase(
   return nounPhrase && phrase('PP', [slotWith(preposition), nounPhrase]);
 }
 
-/** A knight or a skier may smile, but does not go shopping for socks. */
+function bringsASetting(noun: Noun): boolean {
+  return isA(noun, 'ROLE') || isA(noun, 'WORKER');
+}
+
+/** A knight or a dentist may smile, but does not go shopping for socks. */
 function isPlainDeed({ verb, use, plan }: Draft, role: Role): boolean {
+  if (plan.tense === 'future') return false;
   return role === 'subject' && isIn('plain', verb) && !use.objects && !plan.wants.has('verbPhrasePP');
 }
 

@@ -39,7 +39,6 @@ function nounWeight(noun: Noun, selection: Selection, level: Level): number {
     if (noun.kind === 'proper' || noun.usedAsName) return NAME_WEIGHT;
     return isA(noun, 'CHILD') ? 1 : STRANGER_WEIGHT;
   }
-  if (level === 1 && isA(noun, 'ROLE') && !isA(noun, 'STORYFOLK') && !isNamed) return GROWN_UP_WEIGHT;
   const isGrownUp = isA(noun, 'HUMAN') && !isA(noun, 'CHILD');
   return levelWeight(noun, level) * typicality(noun, selection) * (isGrownUp ? GROWN_UP_WEIGHT : 1);
 }
