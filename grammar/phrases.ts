@@ -112,6 +112,14 @@ export function pronounsFor(nounPhrase: TreeNode): Pronoun[] {
   return lemmas.map((lemma) => wordFor('pronoun', lemma));
 }
 
+/** The one to show. A person who may be either is "she" as often as "he", and always the same for one noun. */
+export function likelyPronoun(nounPhrase: TreeNode): Pronoun | undefined {
+  const [first, second] = pronounsFor(nounPhrase);
+  const { lemma = '', picture = '' } = nounOf(nounPhrase) ?? {};
+  if (first?.lemma !== 'he' || second?.lemma !== 'she' || picture.startsWith('man-')) return first;
+  return picture.startsWith('woman-') || lemma.length % 2 === 0 ? second : first;
+}
+
 /** The phrase that this one's pronoun was swapped in for, if the pronoun fits it. */
 export function antecedentOf(nounPhrase: TreeNode): TreeNode | undefined {
   const replaced = headOf(nounPhrase)?.replaced;

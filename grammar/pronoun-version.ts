@@ -1,10 +1,10 @@
 import { applyEdit } from '@/grammar/edits';
-import { pronounsFor } from '@/grammar/phrases';
+import { likelyPronoun } from '@/grammar/phrases';
 import type { TreeSentence } from '@/grammar/tree';
 
 /** The same sentence with the likeliest pronoun for its subject, if the subject is a noun. */
 export function pronounVersion(sentence: TreeSentence): TreeSentence | undefined {
   const [subject] = sentence.tree.children;
-  const [pronoun] = pronounsFor(subject);
+  const pronoun = likelyPronoun(subject);
   return pronoun && applyEdit(sentence, { type: 'place', nodeId: subject.id, lexId: pronoun.id }, 1);
 }

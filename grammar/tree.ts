@@ -74,7 +74,7 @@ export function withoutIds(node: TreeNode): TreeNode {
   return { ...node, id: '', children: node.children.map(withoutIds) };
 }
 
-export function presentTense(tree: TreeNode): TreeSentence {
+function presentTense(tree: TreeNode): TreeSentence {
   return { tree: withIds(tree), tense: 'present', progressive: false };
 }
 

@@ -96,7 +96,7 @@ function wordNounPhrase(tokens: Token[], nounPhrase: TreeNode, parent: TreeNode,
     let token: Token;
     if (word?.category === 'noun' && word.kind !== 'plural' && numberOf(nounPhrase) === 'pl') {
       token = tokenFor(child, 'plural', word.forms.plural);
-    } else if (word && isUsedAsName(nounPhrase)) {
+    } else if (word?.category === 'noun' && word.usedAsName && isUsedAsName(nounPhrase)) {
       token = tokenFor(child, 'asListed', capitalized(word.lemma));
     } else if (word?.category === 'pronoun' && pronounCase !== 'asListed') {
       token = tokenFor(child, pronounCase, pronounCase === 'reflexive' ? word.forms.reflexive : word.forms.object);

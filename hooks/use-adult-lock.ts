@@ -5,7 +5,7 @@ import { useAppDispatch } from '@/hooks/use-store';
 import { onActivity } from '@/services/activity';
 import { enter } from '@/store/turns';
 
-export const IDLE_LOCK_MS = 2 * 60_000;
+const IDLE_LOCK_MS = 2 * 60_000;
 
 /** While mounted, locks the adult area when it is left idle or the app goes to the background. */
 export function useAdultLock(onLock?: () => void): void {

@@ -34,7 +34,7 @@ export function focusOnCategory(tree: TreeNode, { nodeId }: Focus, category: Cat
 }
 
 /** The first slot that Save is waiting for. A phrase not yet begun starts at its article. */
-export function firstGap(sentence: TreeSentence): Focus | undefined {
+function firstGap(sentence: TreeSentence): Focus | undefined {
   const gap = judge(sentence).problems.find(({ kind }) => kind === 'gap');
   if (!gap) return undefined;
   const [node, parent] = lineageOf(sentence.tree, gap.nodeId);

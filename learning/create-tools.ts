@@ -1,6 +1,6 @@
 import type { Edit } from '@/grammar/edits';
 import { phraseAt } from '@/grammar/offers';
-import { hasBothNumbers, headOf, nounOf, numberOf, pronounsFor } from '@/grammar/phrases';
+import { hasBothNumbers, headOf, likelyPronoun, nounOf, numberOf } from '@/grammar/phrases';
 import type { TreeSentence } from '@/grammar/tree';
 import type { Focus } from '@/learning/create-focus';
 
@@ -22,6 +22,6 @@ export function nounTools({ tree }: TreeSentence, focus: Focus): NounTools {
     number: hasBothNumbers(noun)
       ? { edit: { type: 'number', nodeId, number: other }, picture: noun.picture }
       : undefined,
-    swap: { type: 'place', nodeId, lexId: pronounsFor(nounPhrase)[0].id },
+    swap: { type: 'place', nodeId, lexId: likelyPronoun(nounPhrase)!.id },
   };
 }

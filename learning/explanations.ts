@@ -62,7 +62,7 @@ export function explainForm(token: Token): string | undefined {
 }
 
 /** What fits two lines of Twig's bubble on a phone. */
-export const BUBBLE_CHARACTERS = 70;
+const BUBBLE_CHARACTERS = 70;
 
 /** A regular plural is no surprise, and a verb is the news only when the word before it holds none. */
 function newsIn({ reason, lemma, text }: Token): number {

@@ -5,17 +5,17 @@ import { isSlot, nodesOf, type TreeNode } from '@/grammar/tree';
 export type Illustration = { name: string; isMany: boolean };
 
 export function wordPicture(id: string | null): Illustration | undefined {
-  const name = findWord(id)?.picture;
-  return name === undefined ? undefined : { name, isMany: false };
+  const word = findWord(id);
+  const isMany = word?.category === 'pronoun' && word.number === 'pl';
+  return word?.picture === undefined ? undefined : { name: word.picture, isMany };
 }
 
 /** A plural shows several, and a pronoun shows the noun that it was swapped in for. */
 export function phrasePicture(nounPhrase: TreeNode): Illustration | undefined {
   const shown = antecedentOf(nounPhrase) ?? nounPhrase;
   const noun = nounOf(shown);
-  const name = noun?.picture ?? pronounOf(nounPhrase)?.picture;
-  const isMany = noun?.picture !== undefined && noun.kind !== 'plural' && numberOf(shown) === 'pl';
-  return name === undefined ? undefined : { name, isMany };
+  if (noun?.picture === undefined) return wordPicture(pronounOf(nounPhrase)?.id ?? null);
+  return { name: noun.picture, isMany: noun.kind !== 'plural' && numberOf(shown) === 'pl' };
 }
 
 /** The pictures of a tree's words, in reading order, by the id of their slot. */

@@ -2,7 +2,7 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import { searchable } from '@/grammar/searchable';
 
-export const MOST_NAME_CHARACTERS = 20;
+const MOST_NAME_CHARACTERS = 20;
 
 /** One visible character can hide any number of marks, so the stored length has a bound of its own. */
 const MOST_CODE_UNITS = 400;

@@ -8,9 +8,9 @@ import { PHRASE_TYPES, SLOT_CATEGORIES, SLOT_TYPES, type TreeNode } from '@/gram
 
 export const LevelSchema = v.picklist(LEVELS, 'A level is 1, 2, 3 or 4');
 export const TagSchema = v.picklist(TAGS);
-export const TenseSchema = v.picklist(['present', 'past', 'future']);
+const TenseSchema = v.picklist(['present', 'past', 'future']);
 
-export const TreeNodeSchema: v.GenericSchema<TreeNode> = v.object({
+const TreeNodeSchema: v.GenericSchema<TreeNode> = v.object({
   id: v.string(),
   type: v.picklist([...PHRASE_TYPES, ...SLOT_TYPES]),
   lexId: v.nullable(v.string()),

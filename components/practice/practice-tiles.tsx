@@ -17,7 +17,7 @@ export const PLANS: Record<PracticePlan, { title: string; picture: string }> = {
   order: { title: 'Fix the tree', picture: 'puzzle-piece' },
   agreement: { title: 'Run or runs', picture: 'person-running' },
   article: { title: 'A or an', picture: 'red-apple' },
-  pronoun: { title: 'Pick the pronoun', picture: 'people-hugging' },
+  pronoun: { title: 'Pick the pronoun', picture: 'index-pointing-at-the-viewer' },
   whole: { title: 'Sentence or not', picture: 'thinking-face' },
 };
 

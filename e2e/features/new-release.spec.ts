@@ -8,6 +8,8 @@ import { saveSentence } from '@/e2e/support/create';
 import { offlineCopyKept, test } from '@/e2e/support/own-device';
 import { writeServiceWorker } from '@/scripts/web/service-worker';
 
+const NEXT_RELEASE = 'meta[name="next-release"]';
+
 async function publishNextRelease(folder: string): Promise<void> {
   const file = path.join(folder, 'index.html');
   writeFileSync(file, readFileSync(file, 'utf8').replace('</head>', '<meta name="next-release" /></head>'));
@@ -16,7 +18,7 @@ async function publishNextRelease(folder: string): Promise<void> {
 
 test('a new release waits for the next start, and keeps the work and the PIN', async ({ device }) => {
   const page = await device.boot();
-  const nextRelease = page.locator('meta[name="next-release"]');
+
   await startClass(page, { name: 'Sam' });
   await offlineCopyKept(page);
 
@@ -27,13 +29,14 @@ test('a new release waits for the next start, and keeps the work and the PIN', a
     page.evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting));
   await expect.poll(isWaiting, { timeout: 30_000 }).toBe(true);
   await saveSentence(page, ['the', 'dog', 'run']);
-  await expect(nextRelease).toHaveCount(0);
+  await expect(page.locator(NEXT_RELEASE)).toHaveCount(0);
 
-  await page.reload({ waitUntil: 'commit' });
-  await expect(nextRelease).toHaveCount(1, { timeout: 30_000 });
-  await pickStudent(page, 'Sam');
-  await openTab(page, 'My Sentences');
-  await expect(sentenceRows(page)).toHaveText([/The dog runs\./]);
-  await page.reload();
-  await openAdultArea(page);
+  const restarted = await device.boot();
+  await restarted.goto('/');
+  await expect(restarted.locator(NEXT_RELEASE)).toHaveCount(1);
+  await pickStudent(restarted, 'Sam');
+  await openTab(restarted, 'My Sentences');
+  await expect(sentenceRows(restarted)).toHaveText([/The dog runs\./]);
+  await restarted.reload();
+  await openAdultArea(restarted);
 });

@@ -80,12 +80,18 @@ describe('Save refuses', () => {
     'present (S (NP N:Ben) (VP V:resemble (NP Det:a N:pig)))',
     'present (S (NP Det:the N:bear) (VP V:have (NP Det:a N:boy) (PP P:for (NP N:lunch))))',
     'present (S (NP N:Mia) (VP V:smell))',
+    'present (S (NP N:Ben) (VP V:throw (NP Det:a N:rock) (PP P:at (NP Det:the N:baby))))',
     'present (S (NP Pron:you) (VP V:smell Adv:badly))',
     'present (S (NP Det:the N:baby) (VP V:burn))',
     'present (S (NP Det:the N:boy) (VP V:boil (PP P:in (NP Det:the N:pot))))',
     'present (S (NP Pron:I) (VP V:kick (NP Det:the N:head (PP P:of (NP Det:the N:teacher)))))',
   ])('as unkind: %s', (notation) => {
     expect(problemsOf(notation)).toEqual(['That is not kind. Pick a new word.']);
+  });
+
+  test('but not a crowd for its size, nor a ball thrown in play', () => {
+    expect(problemsOf('present (S (NP Det:a Adj:huge N:crowd) (VP V:cheer))')).toEqual([]);
+    expect(problemsOf('present (S (NP N:Ben) (VP V:throw (NP Det:a N:ball) (PP P:at (NP Pron:I))))')).toEqual([]);
   });
 
   test('"them" that stands for people as a meal', () => {

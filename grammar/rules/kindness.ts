@@ -8,6 +8,7 @@ import { filledChildren, type TreeNode } from '@/grammar/tree';
 const UNKIND = 'That is not kind. Pick a new word.';
 const VERBS_OF_DINING = ['have', 'want', 'make', 'serve', 'prepare', 'order', 'like', 'catch', 'need'];
 const VERBS_OF_HARM = 'eat bite chew cook boil roast burn cut chop slice break smash hit kick beat hurt'.split(' ');
+const VERBS_OF_THROWING = ['throw', 'toss', 'kick', 'fling', 'hurl', 'aim'];
 /** Unkind when a person does it to nothing else: the boy smells. */
 const VERBS_THAT_BEFALL = ['smell', 'burn', 'boil', 'roast'];
 
@@ -36,7 +37,8 @@ export function unkindDescriptions(nounPhrase: TreeNode): Finding[] {
   const adjectives = filledChildren(nounPhrase, 'Adj').flatMap((slot) => {
     const adjective = findWordIn('adjective', slot.lexId);
     if (adjective?.order === 'color') return [clash(slot, 'We save color words for animals and things.')];
-    return adjective?.notOnPeople ? [clash(slot, UNKIND)] : [];
+    const countsHeads = adjective?.order === 'size' && isA(nounOf(nounPhrase), 'GROUP');
+    return adjective?.notOnPeople && !countsHeads ? [clash(slot, UNKIND)] : [];
   });
   return [...adjectives, ...taunts(phrasesWith(nounPhrase, 'like'))];
 }
@@ -66,6 +68,12 @@ export function unkindActions(subject: TreeNode, verbPhrase: TreeNode): Finding[
     const occasions = [...phrasesWith(verbPhrase, 'for'), ...phrasesWith(object, 'for')];
     const isMeal = VERBS_OF_DINING.includes(verb.lemma) && occasions.some((node) => isA(nounOf(node), 'MEAL'));
     if (verb.notOnPeople || isMeal) findings.push(clash(headOf(object)!, UNKIND));
+  }
+
+  const thrown = nounOf(object);
+  if (VERBS_OF_THROWING.includes(verb.lemma) && thrown && !isA(thrown, 'TOY')) {
+    const targets = [...phrasesWith(verbPhrase, 'at'), ...phrasesWith(object, 'at')].filter(isPerson);
+    findings.push(...targets.map((target) => clash(headOf(target)!, UNKIND)));
   }
 
   // Its reflexive has a second meaning.

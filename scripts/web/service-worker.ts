@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
 
-/** Writes the worker that keeps every file of the export. public/offline.js decides when a new one takes over. */
+/** Writes the worker that keeps every file of the export. A new one never cuts in on a child who is at work. */
 export async function writeServiceWorker(folder: string): Promise<void> {
   const { warnings } = await generateSW({
     swDest: path.join(folder, 'service-worker.js'),
