@@ -6,9 +6,11 @@ import { wordsAt } from '@/grammar/lexicon';
 import { chance, pickWeighted } from '@/grammar/random';
 import { isA, selects } from '@/grammar/selection';
 
-const SECOND_ADJECTIVE_SHARE = 0.3;
+const SECOND_ADJECTIVE_SHARE = 0.5;
 /** A trait that explains the deed makes the liveliest sentence. */
 const MOTIVE_WEIGHT = 5;
+const LOOKS: AdjectiveOrder[] = ['size', 'color'];
+const SCENERY = ['PATH', 'WATER', 'HEIGHT', 'OUTDOORS'];
 
 /** Far narrower than the order of adjectives allows: these pairs cannot contradict, and need no comma. */
 const MAY_FOLLOW: Partial<Record<AdjectiveOrder, string[]>> = {
@@ -25,22 +27,34 @@ function mayFollow(first: Adjective, second: Adjective): boolean {
   return MAY_FOLLOW[first.order]?.some((name) => name === second.order || name === second.lemma) ?? false;
 }
 
-/** A trait tells why someone acts. It has no point on a bystander ("raced the thirsty student") or in a mishap. */
-function hasAPoint(adjective: Adjective, noun: Noun, role: Role, { verb }: Draft): boolean {
+/** An adjective must explain the deed, or tell apart something that is seen, chosen or made. */
+function hasAPoint(adjective: Adjective, noun: Noun, role: Role, draft: Draft): boolean {
+  if (role === 'subject') return suitsSubject(adjective, noun, draft);
+  if (role === 'object') return suitsObject(adjective, noun, draft);
+  // After a preposition only scenery is worth describing: "hiked up the steep hill", but not "at the wooden door".
+  const isScenery = SCENERY.some((name) => isA(noun, name));
+  return role.on === 'verb' && isScenery && !deedsOf(adjective) && ['condition', 'size'].includes(adjective.order);
+}
+
+function suitsSubject(adjective: Adjective, noun: Noun, { verb, use }: Draft): boolean {
   const deeds = deedsOf(adjective);
-  // Neither a topic ("about enormous whales") nor a landmark ("the hens near the squeaky gate") needs describing.
-  if (typeof role === 'object' && role.on === 'noun') return false;
-  if (!isA(noun, 'LIVING')) {
-    // A thing's state is the reason for a deed (mopped the dirty floor), and praise is idle in a chore.
-    if (deeds) return deeds.includes(verb.lemma) && role === 'object';
-    if (adjective.order === 'color' && role === 'object') return isIn('appraising', verb) || isIn('showy', verb);
-    return !['opinion', 'shape'].includes(adjective.order) || role === 'subject' || isIn('appraising', verb);
-  }
-  if (deeds) return role === 'subject' && deeds.includes(verb.lemma);
-  if (role !== 'subject' && adjective.order === 'opinion' && !isIn('appraising', verb)) return false;
-  if (!isA(noun, 'PERSON') || (role === 'subject' && isA(noun, 'STORYFOLK'))) return true;
-  if (role !== 'subject' || isIn('involuntary', verb)) return false;
-  return adjective.order !== 'opinion' || isIn('social', verb);
+  // A state explains what is done to its owner (washed the muddy dog), not what the owner does.
+  if (deeds) return isA(noun, 'LIVING') && adjective.order === 'opinion' && deeds.includes(verb.lemma);
+  if (isA(noun, 'HUMAN')) return ['little', 'young'].includes(adjective.lemma) && !isIn('involuntary', verb);
+  if (isA(noun, 'LIVING')) return LOOKS.includes(adjective.order) || adjective.order === 'age';
+  if (noun.kind === 'mass' || use.objects) return false;
+  return isA(noun, 'PLANT') ? LOOKS.includes(adjective.order) : adjective.order === 'color';
+}
+
+function suitsObject(adjective: Adjective, noun: Noun, { verb, plan }: Draft): boolean {
+  const deeds = deedsOf(adjective);
+  if (isA(noun, 'HUMAN')) return false;
+  // A trait explains its owner's deed, not somebody else's: "pulled the strong rope".
+  if (deeds) return deeds.includes(verb.lemma) && (adjective.order !== 'opinion' || adjective.lemma === 'extra');
+  // One ornament is enough: "grabbed the tan coat quickly".
+  if (plan.wants.has('adverb')) return false;
+  if (isIn('appraising', verb)) return true;
+  return isIn('showy', verb) && ['color', 'material'].includes(adjective.order);
 }
 
 /** One or two adjectives that suit the noun, in order; none where the lexicon has none for it. */

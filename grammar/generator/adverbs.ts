@@ -53,7 +53,8 @@ function fits(
   if ((hasObject || hasPhrase) && selects(HABIT, adverb)) return false;
   if (adverb.lemma === 'again' && (hasPhrase || !use.adverbs?.includes('again'))) return false;
   if (hasPhrase && selects(VAGUE_TIME, adverb)) return false;
-  if (hasPhrase && isIn('involuntary', verb)) return false;
+  // Only an outing or a project is worth both a place and a date, unlike "went into the kitchen yesterday".
+  if (hasPhrase && !isIn('scheduled', verb)) return false;
   if (hasPhrase && TELL_WHEN.includes(preposition) && selects(['WHEN'], adverb)) return false;
   if (adverb.place) return !hasPhrase && !isSubjectPlaced;
   // After a phrase or in the future, only a time sounds natural: "waited at the station quietly" strands its adverb.

@@ -74,11 +74,17 @@ function objectForms(noun: Noun, { verb, plan }: Draft, doers: GrammaticalNumber
   if (doers === 'pl' && selects(ONE_EACH, noun)) return isNew ? [MANY] : [THE_MANY];
   if (selects(UNKNOWN, noun)) return [A];
   const one = isNew ? [A, A] : isIn('takesKnown', verb) || isA(noun, 'HUMAN') ? [THE, THE] : [THE, A];
-  return isA(noun, 'SEVERAL') ? [...one, isNew ? MANY : THE_MANY] : one;
+  return isA(noun, 'SEVERAL') && !isIn('oneAtATime', verb) ? [...one, isNew ? MANY : THE_MANY] : one;
 }
 
-function formsAfter(noun: Noun, { after, on }: Exclude<Role, string>, { verb, use }: Draft): NounForm[] {
+function formsAfter(
+  noun: Noun,
+  { after, on }: Exclude<Role, string>,
+  { verb, use }: Draft,
+  doers: GrammaticalNumber,
+): NounForm[] {
   if (wordFor('preposition', after).needsPlural) return [THE_MANY];
+  if (doers === 'pl' && noun.lemma === 'egg') return [THE_MANY];
   const isTopic = after === 'about' || verb.lemma === 'believe';
   if (isTopic && selects(['LIVING', 'planet', 'volcano'], noun)) return [MANY];
   if (after === 'of' && selects(['SEVERAL', '-FLOWER'], noun)) return [MANY];
@@ -90,10 +96,16 @@ function formsAfter(noun: Noun, { after, on }: Exclude<Role, string>, { verb, us
 
 /** `doers` is the subject's number. */
 export function pickForm(draft: Draft, noun: Noun, role: Role, doers: GrammaticalNumber): NounForm {
-  if (noun.kind === 'plural' || noun.usuallyPlural)
-    return role === 'object' && isIn('wantsAny', draft.verb) ? MANY : THE_MANY;
+  if (noun.kind === 'plural' || noun.usuallyPlural) {
+    // "Wanted crackers", "a box of crackers".
+    const isAny =
+      typeof role === 'string'
+        ? role === 'object' && isIn('wantsAny', draft.verb)
+        : role.after === 'of' && role.on === 'noun';
+    return isAny ? MANY : THE_MANY;
+  }
   if (noun.kind === 'mass' || noun.unique || !hasBothNumbers(noun)) return THE;
   if (isA(noun, 'KNOWN')) return THE;
   if (role === 'subject') return pick(draft.random, subjectForms(noun, draft));
-  return pick(draft.random, role === 'object' ? objectForms(noun, draft, doers) : formsAfter(noun, role, draft));
+  return pick(draft.random, role === 'object' ? objectForms(noun, draft, doers) : formsAfter(noun, role, draft, doers));
 }

@@ -10,6 +10,7 @@ export type Link = { preposition: Preposition; objects: Selection };
 
 /** "A picture of a horse" holds together wherever it stands. */
 const BINDING = ['of', 'about'];
+const HOLDERS = ['CONTAINER', 'DISHWARE', 'bucket', 'tray'];
 
 /** "From" names a home, and so leaves its noun free to be anywhere. */
 export function tellsWhere({ place, lemma }: Preposition): boolean {
@@ -18,11 +19,14 @@ export function tellsWhere({ place, lemma }: Preposition): boolean {
 
 function mayHang(preposition: Preposition, noun: Noun, role: Role, { verb, use, plan }: Draft): boolean {
   // A plate of muffins can be carried, but not washed or filled.
-  if (preposition.lemma === 'of' && (isA(noun, 'CONTAINER') || isA(noun, 'DISHWARE')))
-    return role === 'object' && isIn('conveys', verb);
+  if (preposition.lemma === 'of' && selects(HOLDERS, noun)) return role === 'object' && isIn('conveys', verb);
   if (role === 'subject') {
     // Telling people apart by a place, a hat or a home town suits a meeting, not a nap or a chore.
-    if (isA(noun, 'PERSON') && !isIn('social', verb)) return false;
+    if (isA(noun, 'PERSON') && (!isIn('social', verb) || plan.tense === 'future')) return false;
+    // "The boy with the drum called the plumber" makes the drum seem to matter.
+    if (isA(noun, 'PERSON') && use.objects && !isIn('greeting', verb)) return false;
+    // A movie about whales may begin, but the topic of a book is nothing to its fitting in a bag.
+    if (preposition.lemma === 'about' && !isIn('foreseen', verb)) return false;
     // The cat on the bed can yawn, but it cannot climb a tree.
     if (tellsWhere(preposition))
       return plan.tense !== 'future' && isIn('onTheSpot', verb) && (!use.objects || isIn('plain', verb));

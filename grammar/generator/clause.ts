@@ -7,10 +7,12 @@ import { isIn } from '@/grammar/generator/sense';
 import { wordFor } from '@/grammar/lexicon';
 import { nounOf, numberOf, prepositionOf } from '@/grammar/phrases';
 import { pick } from '@/grammar/random';
-import { isA } from '@/grammar/selection';
+import { isA, selects } from '@/grammar/selection';
 import { childOf, phrase, slotWith, type TreeNode } from '@/grammar/tree';
 
 type Host = 'subject' | 'object' | 'phrase';
+
+const FOR_ONE = ['INSTRUMENT', 'HANDHELD', 'FOOD', 'HOOFED', '-BALL', '-READING'];
 
 /** One try at a tree for a verb's use; undefined where the words ran out. */
 export function buildClause(draft: Draft): TreeNode | undefined {
@@ -29,9 +31,10 @@ export function buildClause(draft: Draft): TreeNode | undefined {
     use.objects &&
     buildNounPhrase(draft, { selection: use.objects, role: 'object', doers, withPhrase: host === 'object' });
   if (use.objects && !object) return undefined;
+  if (object && nounOf(subject) && doers === 'pl' && isForOne(object)) return undefined;
 
-  // A second place would fight the subject's, and a phrase after the object's own could hang on either.
-  const hasRoom = !isSubjectPlaced && host !== 'object';
+  // A second phrase would fight the subject's place or hat, and one after the object's own could hang on either.
+  const hasRoom = !isSubjectPlaced && !(onSubject && isA(nounOf(subject), 'PERSON')) && host !== 'object';
   // "The sheep will run" leaves the listener waiting, as "The boy goes" does.
   const isForetold = plan.tense === 'future' && (!nounOf(subject) || isA(nounOf(subject), 'LIVING'));
   const needsMore = !use.objects && (isForetold || isIn('unfinishedAlone', verb));
@@ -55,6 +58,12 @@ export function buildClause(draft: Draft): TreeNode | undefined {
 function canBeForetold({ verb, plan }: Draft, doer: Noun | undefined): boolean {
   if (!doer || isA(doer, 'HUMAN')) return isIn('planned', verb) || isIn('scheduled', verb);
   return isIn('foreseen', verb) && !plan.wants.has('progressive');
+}
+
+/** Several doers cannot share it: "The children played a cello". */
+function isForOne(object: TreeNode): boolean {
+  const noun = nounOf(object);
+  return noun !== undefined && noun.kind !== 'mass' && numberOf(object) === 'sg' && selects(FOR_ONE, noun);
 }
 
 function hostsIn({ use }: Draft): Host[] {

@@ -24,7 +24,7 @@ const TRIES_PER_WISH = 40;
 /** Only a lexicon that has lost its words gets this far. */
 const MOST_TRIES = 5000;
 /** Most verbs suit people, so only this share of the sentences about them is kept. */
-const PEOPLE_KEPT: Record<Level, number> = { 1: 0.35, 2: 0.5, 3: 0.55, 4: 0.65 };
+const PEOPLE_KEPT: Record<Level, number> = { 1: 0.35, 2: 0.65, 3: 0.8, 4: 0.65 };
 
 /** "The rabbit walked" is a Level 1 sentence in another tense, so later levels keep few like it. */
 const BARE_KEPT = 0.08;

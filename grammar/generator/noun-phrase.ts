@@ -26,6 +26,7 @@ const PRONOUN_SHARE = { subject: 0.85, other: 0.5 };
 const ADJECTIVE_SHARE = { main: 0.6, afterPreposition: 0.25 };
 /** Where fewer nouns than this can take a phrase, most tries are dropped, or "The movie about…" would keep coming back. */
 const AMPLE_HOSTS = 8;
+const ANY_CHILD = ['boy', 'girl', 'child'];
 
 /** Undefined where the lexicon has no words for it. */
 export function buildNounPhrase(draft: Draft, order: NounPhraseOrder): TreeNode | undefined {
@@ -50,7 +51,7 @@ export function buildNounPhrase(draft: Draft, order: NounPhraseOrder): TreeNode 
     selection,
     (candidate) =>
       (suits?.(candidate) ?? true) &&
-      (!bringsASetting(candidate) || selection.includes(candidate.lemma) || isPlainDeed(draft, role)) &&
+      (selection.includes(candidate.lemma) || belongsUnnamed(draft, candidate, order)) &&
       !(role === 'object' && candidate.kind === 'mass' && isIn('wantsAny', draft.verb)) &&
       (!withPhrase || canHost(candidate)),
   );
@@ -59,8 +60,9 @@ export function buildNounPhrase(draft: Draft, order: NounPhraseOrder): TreeNode 
 
   const form = pickForm(draft, noun, role, doers);
   const adjectiveShare = ADJECTIVE_SHARE[typeof role === 'string' ? 'main' : 'afterPreposition'];
-  const adjectives =
-    plan.wants.has('adjective') && chance(random, adjectiveShare) ? pickAdjectives(draft, noun, role) : [];
+  // A phrase describes its noun already: "the small beagle on the porch" says too much.
+  const isDescribed = plan.wants.has('adjective') && !withPhrase && chance(random, adjectiveShare);
+  const adjectives = isDescribed ? pickAdjectives(draft, noun, role) : [];
   const link = withPhrase && pickWeighted(random, linksFor(draft, noun, role), (each) => linkWeight(each, draft));
   const hanging = link && buildPhrase(draft, link.preposition, { selection: link.objects, on: 'noun' });
   if (withPhrase && !hanging) return undefined;
@@ -87,13 +89,21 @@ export function buildPhrase(
   return nounPhrase && phrase('PP', [slotWith(preposition), nounPhrase]);
 }
 
-function bringsASetting(noun: Noun): boolean {
-  return isA(noun, 'ROLE') || isA(noun, 'WORKER');
+/** Whether a noun that the verb allows only by its class needs no explaining in this place. */
+function belongsUnnamed(draft: Draft, noun: Noun, order: NounPhraseOrder): boolean {
+  if (isA(noun, 'ROLE') || isA(noun, 'WORKER')) return isPlainDeed(draft, order);
+  // Level 1 needs every person for variety.
+  if (draft.level === 1 || !isA(noun, 'PERSON') || noun.id === draft.wishedNoun) return true;
+  if (noun.kind === 'proper' || noun.usedAsName) return true;
+  // "The girl reminded the student" leaves the reader asking who they are to each other.
+  return order.role === 'subject' && (ANY_CHILD.includes(noun.lemma) || isPlainDeed(draft, order));
 }
 
 /** A knight or a dentist may smile, but does not go shopping for socks. */
-function isPlainDeed({ verb, use, plan }: Draft, role: Role): boolean {
-  if (plan.tense === 'future') return false;
+function isPlainDeed({ verb, use, plan }: Draft, { role, withPhrase }: NounPhraseOrder): boolean {
+  if (plan.tense === 'future' || (plan.wants.has('nounPhrasePP') && !withPhrase)) return false;
+  // An adverb would start a story that is never told: "The judges ran outside".
+  if (plan.wants.has('adverb')) return false;
   return role === 'subject' && isIn('plain', verb) && !use.objects && !plan.wants.has('verbPhrasePP');
 }
 

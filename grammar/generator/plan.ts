@@ -8,7 +8,7 @@ export type Plan = { focus: Structure; tense: Tense; wants: Set<Structure> };
 /** How often a structure comes along when it is not the focus. */
 const SHARES: [Structure, number][] = [
   ['pronoun', 0.2],
-  ['adjective', 0.45],
+  ['adjective', 0.55],
   ['object', 0.5],
   ['nounPhrasePP', 0.2],
   ['verbPhrasePP', 0.35],
@@ -16,7 +16,7 @@ const SHARES: [Structure, number][] = [
   ['progressive', 0.15],
 ];
 /** Far fewer phrases suit a noun than a verb, and the future reads flatter than the past. */
-const FOCUS_WEIGHTS: Partial<Record<Structure, number>> = { nounPhrasePP: 0.5, future: 0.6 };
+const FOCUS_WEIGHTS: Partial<Record<Structure, number>> = { nounPhrasePP: 0.35, future: 0.6 };
 const TENSES: Tense[] = ['present', 'past', 'future'];
 /** The past tells of one happening, so it sounds natural with the most verbs. */
 const TENSE_DRAW: Tense[] = ['present', 'past', 'past', 'past', 'future'];

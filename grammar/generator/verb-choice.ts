@@ -15,7 +15,7 @@ const HANDFUL = 8;
 const MATCH_WEIGHT = 4;
 const AMPLE_VARIETY = 50;
 /** Longer sentences vary by their other words. */
-const LEAST_KEPT: Record<Level, number> = { 1: 0.04, 2: 0.1, 3: 0.3, 4: 0.4 };
+const LEAST_KEPT: Record<Level, number> = { 1: 0.04, 2: 0.06, 3: 0.15, 4: 0.4 };
 
 function takesTense(verb: Verb, { tense, wants }: Plan): boolean {
   if (!wants.has('progressive')) return tense !== 'future' || isIn('planned', verb) || isIn('foreseen', verb);
