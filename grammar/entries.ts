@@ -74,7 +74,7 @@ export type Verb = Common & {
   needsObject?: boolean;
   /** Prepositions whose phrase can take the needed object's place: get on the bus. */
   phraseForObject?: string[];
-  /** Is wrong without a phrase that starts with one of these (depend on), or with any phrase of place (put). */
+  /** Is wrong without a phrase that starts with one of these (depend on), or one of these adverbs (hand back), or any place (put). */
   needsPhrase?: string[] | 'place';
   /** Prepositions that are a known mistake with this verb: arrive to. */
   neverWith?: string[];

@@ -135,7 +135,10 @@ function unknownNamesIn(word: Entry): string[] {
       return [
         ...unknown('preposition', word.phraseForObject),
         ...unknown('preposition', word.neverWith),
-        ...unknown('preposition', word.needsPhrase === 'place' ? [] : word.needsPhrase),
+        ...unknown(
+          'preposition',
+          word.needsPhrase === 'place' ? [] : word.needsPhrase?.filter((lemma) => !findWord(wordId('adverb', lemma))),
+        ),
         ...word.uses.flatMap(({ subjects, objects = [], phrases = {}, adverbs }) => [
           ...unknownTerms('noun', [...subjects, ...objects, ...Object.values(phrases).flat()]),
           ...unknown('preposition', Object.keys(phrases)),
