@@ -1,21 +1,27 @@
+import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { Provider } from 'react-redux';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RootStack } from '@/app/root-stack';
 import { Stack } from '@/app/stack';
+import type { Startup } from '@/app/start-up';
 import { PickerScreen } from '@/components/profiles/picker-screen';
 import { CrashGuard } from '@/components/startup/crash-guard';
 import { StartupMessage } from '@/components/startup/startup-message';
+import { Scroller } from '@/components/ui/base/scroller';
 import { Key } from '@/components/ui/key';
 import { ToastHost } from '@/components/ui/notice-host';
-import { Scroller } from '@/components/ui/scroller';
 import { Stage } from '@/components/ui/stage';
-import { useStartup } from '@/hooks/use-startup';
+import type { Signal } from '@/services/signal';
 
-export function App(): ReactElement {
-  const startup = useStartup();
+export function App({ startup }: { startup: Signal<Startup> }): ReactElement {
+  const { store, message, retry } = useSyncExternalStore(startup.subscribe, startup.get);
+  const hasContent = store !== undefined || message !== undefined;
+  useEffect(() => {
+    if (hasContent) hide();
+  }, [hasContent]);
   // Naming these runs their modules, which can be done while the database opens.
   useEffect(() => {
     const timer = setTimeout(() => [RootStack, Stack, PickerScreen, Key, Scroller]);
@@ -26,15 +32,15 @@ export function App(): ReactElement {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />
       <Stage isMain>
-        {startup.store ? (
-          <Provider store={startup.store}>
+        {store ? (
+          <Provider store={store}>
             <CrashGuard>
               <RootStack />
             </CrashGuard>
             <ToastHost />
           </Provider>
         ) : (
-          startup.message !== undefined && <StartupMessage message={startup.message} onRetry={startup.retry} />
+          message !== undefined && <StartupMessage message={message} onRetry={retry} />
         )}
       </Stage>
     </SafeAreaProvider>

@@ -1,13 +1,20 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { HomeTabs } from '@/app/home-tabs';
+import { ChallengeScreen } from '@/components/challenge/challenge-screen';
+import { CreateScreen } from '@/components/create/create-screen';
 import { LongPressArea } from '@/components/create/long-press-area';
-import { LongList } from '@/components/ui/long-list';
+import { GalleryScreen } from '@/components/gallery/gallery-screen';
+import { HomeScreen } from '@/components/home/home-screen';
+import { LevelScreen } from '@/components/levels/level-screen';
+import { LevelsScreen } from '@/components/levels/levels-screen';
+import { LessonScreen } from '@/components/practice/lesson-screen';
+import { MySentencesScreen } from '@/components/sentences/my-sentences-screen';
+import { Box } from '@/components/ui/base/box';
 import { Picture } from '@/components/ui/picture';
-import { ProgressBar } from '@/components/ui/progress-bar';
 import { generateSentence } from '@/grammar/generator/generate';
 import { ALL_WORDS } from '@/grammar/lexicon';
 
@@ -15,16 +22,18 @@ import { ALL_WORDS } from '@/grammar/lexicon';
 type Step = () => ReactElement | void;
 
 const STEPS: Step[] = [
-  () => void [HomeTabs, ProgressBar, LongList],
   () => <Picture name="pencil" size={0} />,
   () => void ALL_WORDS,
+  () => void [HomeTabs, HomeScreen],
   () => void useSharedValue,
   () => (
     <GestureHandlerRootView>
       <LongPressArea onHold={() => undefined}>{null}</LongPressArea>
     </GestureHandlerRootView>
   ),
-  () => void generateSentence(1, Math.random),
+  () => void CreateScreen,
+  () => void [ChallengeScreen, generateSentence(1, Math.random)],
+  () => void [LevelsScreen, LevelScreen, LessonScreen, MySentencesScreen, GalleryScreen],
 ];
 
 const PAUSE_FOR_TAPS_MS = 100;
@@ -43,7 +52,7 @@ export function WarmUp(): ReactElement | null {
     }
     return () => clearTimeout(timer);
   }, []);
-  return unseen ? <View style={styles.unseen}>{unseen}</View> : null;
+  return unseen ? <Box style={styles.unseen}>{unseen}</Box> : null;
 }
 
 const styles = StyleSheet.create({

@@ -3,15 +3,17 @@ import type { LayoutChangeEvent, View } from 'react-native';
 
 type Size = { width: number; height: number };
 
+const UNKNOWN: Size = { width: 0, height: 0 };
+
 type Measuring = { ref: RefObject<View | null>; onLayout: (event: LayoutChangeEvent) => void };
 
 /**
  * A view's size, and the props that measure it. The size is known before the first paint, so what depends on it
  * does not jump. A hidden screen measures zero on the web; its last real size is kept for its return.
  */
-export function useSize(): [Size, Measuring] {
+export function useSize(guess: Size = UNKNOWN): [Size, Measuring] {
   const view = useRef<View>(null);
-  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
+  const [size, setSize] = useState(guess);
 
   useLayoutEffect(() => {
     const { offsetWidth: width, offsetHeight: height } = view.current ?? {};

@@ -1,9 +1,10 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { NewPinForm } from '@/components/adult/new-pin-form';
 import { PinPad } from '@/components/adult/pin-pad';
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { TextField } from '@/components/ui/text-field';
@@ -19,7 +20,7 @@ export function AdultGateScreen(): ReactElement {
   const gate = useAdultGate();
   return (
     <Page title="Adult area" onBack={navigation.goBack}>
-      <View style={styles.form}>{gate.lockedMs > 0 ? <Locked ms={gate.lockedMs} /> : <GateStep gate={gate} />}</View>
+      <Box style={styles.form}>{gate.lockedMs > 0 ? <Locked ms={gate.lockedMs} /> : <GateStep gate={gate} />}</Box>
     </Page>
   );
 }
@@ -52,12 +53,12 @@ function Locked({ ms }: { ms: number }): ReactElement {
   const seconds = Math.ceil(ms / 1000);
   const left = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
   return (
-    <View role="alert">
+    <Box role="alert">
       <EmptyState message={`The adult area is locked for ${LOCK_MS / 60_000} minutes.`}>
         <AppText isCentered>{`There were ${MOST_TRIES} wrong entries. Students can still work.`}</AppText>
         <AppText role="timer" aria-live="off" variant="strong">{`Try again in ${left}`}</AppText>
       </EmptyState>
-    </View>
+    </Box>
   );
 }
 

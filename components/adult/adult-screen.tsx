@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { StudentDialog } from '@/components/adult/student-dialog';
 import { AppText } from '@/components/ui/app-text';
 import { AvatarBadge } from '@/components/ui/avatar-badge';
+import { Box } from '@/components/ui/base/box';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconTile, Row } from '@/components/ui/row';
@@ -64,7 +65,7 @@ export function AdultScreen(): ReactElement {
           title="Change PIN"
           onPress={() => navigation.navigate('ChangePin')}
         />
-        <View style={[surfaces.card, styles.recovery]}>
+        <Box style={[surfaces.card, styles.recovery]}>
           <AppText variant="strong">Recovery code</AppText>
           <AppText selectable variant="heading">
             {recoveryCode ? groupedRecoveryCode(recoveryCode) : ' '}
@@ -72,7 +73,7 @@ export function AdultScreen(): ReactElement {
           <AppText variant="small">
             Write it down and keep it from students. It is the only way to reset a forgotten PIN.
           </AppText>
-        </View>
+        </Box>
       </Section>
       {isAdding && <StudentDialog onClose={() => setIsAdding(false)} />}
     </Page>

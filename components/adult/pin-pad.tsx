@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Icon } from '@/components/ui/icon';
 import { Key } from '@/components/ui/key';
 import { Problem } from '@/components/ui/problem';
@@ -24,13 +25,13 @@ export function PinPad({ prompt, problem, onComplete }: Props): ReactElement {
   }
 
   return (
-    <View style={styles.pad}>
+    <Box style={styles.pad}>
       <AppText aria-live="polite" variant="heading" isCentered>
         {prompt}
       </AppText>
-      <View style={[surfaces.outlined, styles.dots]}>
+      <Box style={[surfaces.outlined, styles.dots]}>
         {Array.from({ length: PIN_LENGTH }, (_, index) => (
-          <View key={index} style={[surfaces.outlined, styles.dot, index < digits.length && styles.filled]} />
+          <Box key={index} style={[surfaces.outlined, styles.dot, index < digits.length && styles.filled]} />
         ))}
         {/* Not a password field: a browser would offer to remember the PIN for the next child. */}
         <TextInput
@@ -44,11 +45,11 @@ export function PinPad({ prompt, problem, onComplete }: Props): ReactElement {
           style={styles.input}
           value={digits}
         />
-      </View>
-      <View style={styles.problem}>
+      </Box>
+      <Box style={styles.problem}>
         <Problem text={problem} />
-      </View>
-      <View style={styles.keys}>
+      </Box>
+      <Box style={styles.keys}>
         {[...'1234567890'].map((digit) => (
           <Key key={digit} label={digit} repeats style={styles.key} onPress={() => type(digits + digit)}>
             <AppText variant="title">{digit}</AppText>
@@ -63,8 +64,8 @@ export function PinPad({ prompt, problem, onComplete }: Props): ReactElement {
         >
           <Icon name="backspace" size={28} />
         </Key>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

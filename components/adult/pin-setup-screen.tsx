@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { NewPinForm } from '@/components/adult/new-pin-form';
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Greeting } from '@/components/ui/greeting';
 import { Outdoors } from '@/components/ui/outdoors';
 import { surfaces } from '@/components/ui/surfaces';
@@ -15,15 +16,15 @@ export function PinSetupScreen(): ReactElement {
   const dispatch = useAppDispatch();
   return (
     <Outdoors>
-      <View style={styles.welcome}>
+      <Box style={styles.welcome}>
         <Greeting title={APP_NAME} size={112} />
-        <View style={[surfaces.card, styles.card]}>
+        <Box style={[surfaces.card, styles.card]}>
           <NewPinForm onChosen={(pin) => dispatch(setUpPin(pin))} />
           <AppText variant="small" isSoft isCentered>
             For a teacher or parent. The PIN opens the area where you add students and see their progress.
           </AppText>
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Outdoors>
   );
 }

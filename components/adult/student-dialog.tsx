@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { AvatarBadge } from '@/components/ui/avatar-badge';
+import { Box } from '@/components/ui/base/box';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { Key } from '@/components/ui/key';
@@ -49,7 +49,7 @@ export function StudentDialog({ student, onClose }: Props): ReactElement {
           Another student has this name. An initial or a different avatar will help them find their own tile.
         </AppText>
       )}
-      <View role="group" aria-label="Avatar" style={surfaces.wrap}>
+      <Box role="group" aria-label="Avatar" style={surfaces.wrap}>
         {AVATARS.map((each) => (
           <Key
             key={each}
@@ -60,7 +60,7 @@ export function StudentDialog({ student, onClose }: Props): ReactElement {
             <AvatarBadge avatar={each} size={each === avatar ? 44 : 36} />
           </Key>
         ))}
-      </View>
+      </Box>
       <Button label={student ? 'Save' : 'Add'} icon="checkmark" tone="main" onPress={submit} />
     </Dialog>
   );

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { CategoryShape } from '@/components/ui/category-shape';
 import { surfaces } from '@/components/ui/surfaces';
 import { PARTS_OF_SPEECH } from '@/constants/strings';
@@ -12,20 +13,20 @@ import type { Outcome } from '@/types/challenge';
 export function MissedSentence({ outcome }: { outcome: Outcome }): ReactElement {
   const { tokens, tags } = outcome;
   return (
-    <View style={[surfaces.card, styles.card]}>
+    <Box style={[surfaces.card, styles.card]}>
       <AppText variant="smallWord">{textOf(tokens)}</AppText>
       {missedIndexes(outcome).map((index) => {
         const { text, category } = tokens[index];
         const chosen = tags[index];
         const contrast = chosen ? `, not ${PARTS_OF_SPEECH[chosen].withArticle}` : '';
         return (
-          <View key={index} style={surfaces.row}>
+          <Box key={index} style={surfaces.row}>
             <CategoryShape category={category} size={22} />
             <AppText>{`“${text}” is ${PARTS_OF_SPEECH[category].withArticle}${contrast}.`}</AppText>
-          </View>
+          </Box>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

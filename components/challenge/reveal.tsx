@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TreePanel } from '@/components/tree/tree-panel';
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { CategoryShape } from '@/components/ui/category-shape';
 import { Hearable } from '@/components/ui/hearable';
 import { surfaces } from '@/components/ui/surfaces';
@@ -19,10 +20,10 @@ function Reason({ category, text }: { category: Category; text: string }): React
   const { zoom } = useViewport();
   return (
     <Hearable text={text} style={styles.reason}>
-      <View style={surfaces.row}>
+      <Box style={surfaces.row}>
         <CategoryShape category={category} size={26} />
         <AppText zoom={zoom > 1 ? 1.2 : 1}>{text}</AppText>
-      </View>
+      </Box>
     </Hearable>
   );
 }
@@ -34,22 +35,22 @@ export function Reveal({ round }: { round: Round }): ReactElement {
   const isBeside = useViewport().isWide && isFirstLevel;
   const withPronoun = isFirstLevel ? pronounVersion(item) : undefined;
   return (
-    <View style={[styles.reveal, isBeside && surfaces.row]}>
-      <View style={isBeside && surfaces.fill}>
+    <Box style={[styles.reveal, isBeside && surfaces.row]}>
+      <Box style={isBeside && surfaces.fill}>
         <TreePanel
           sentence={item}
           hasPictures={isFirstLevel}
           grows
           columnWidth={isBeside ? measure.wideColumn / 2 : measure.wideColumn}
         />
-      </View>
-      <View style={isBeside && surfaces.fill}>
+      </Box>
+      <Box style={isBeside && surfaces.fill}>
         {withPronoun && <Reason category="pronoun" text={`With a pronoun: ${wordSentence(withPronoun).text}`} />}
         {indexesToExplain(round).map((index) => (
           <Reason key={index} category={item.tokens[index].category} text={explainWord(item.tokens, index)} />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Reveal } from '@/components/challenge/reveal';
 import { WordChip } from '@/components/challenge/word-chip';
 import { TEXT_SCALE } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Tool } from '@/components/ui/button';
 import { CategoryKey } from '@/components/ui/category-key';
 import { DrillFrame } from '@/components/ui/drill-frame';
@@ -82,16 +83,16 @@ export function TaggingView({ round }: { round: Round }): ReactElement {
       onCheck={isRevealed ? undefined : () => dispatch(check(cheer))}
       onNext={() => dispatch(nextSentence())}
     >
-      <View style={[surfaces.paper, styles.sentence]}>
+      <Box style={[surfaces.paper, styles.sentence]}>
         {hasScene && (
-          <View style={surfaces.row}>
-            <View style={surfaces.fill}>
+          <Box style={surfaces.row}>
+            <Box style={surfaces.fill}>
               <SentenceScene tree={item.tree} height={96 * zoom} />
-            </View>
+            </Box>
             {hearButton}
-          </View>
+          </Box>
         )}
-        <View
+        <Box
           role="group"
           aria-label={`Sentence: ${textOf(item.tokens)}`}
           style={[surfaces.wrap, styles.chips, isCrowded && zoom === 1 && styles.prose]}
@@ -112,18 +113,18 @@ export function TaggingView({ round }: { round: Round }): ReactElement {
             );
           })}
           {!hasScene && !isRevealed && hearButton}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {isRevealed ? (
         <Later>
           <Reveal round={round} />
         </Later>
       ) : (
-        <View role="group" aria-label="Tags" style={surfaces.wrap}>
+        <Box role="group" aria-label="Tags" style={surfaces.wrap}>
           {TAGS.map((tag) => (
             <CategoryKey key={tag} category={tag} onPress={() => give(tag)} />
           ))}
-        </View>
+        </Box>
       )}
     </DrillFrame>
   );

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { CategoryLabel } from '@/components/ui/category-label';
 import { Key } from '@/components/ui/key';
 import { RESULT_FILLS, ResultMark, type Result } from '@/components/ui/result-mark';
@@ -45,7 +46,7 @@ export function WordChip({ word, isLast, tag, result, isSelected, zoom, onPress 
       <AppText variant="bigWord" zoom={Math.min(zoom, zoomToFit(text, fontSize.title, width - MARGINS))}>
         {text}
       </AppText>
-      <View style={[styles.tag, { height: 20 * TEXT_SCALE * tagZoom }]}>
+      <Box style={[styles.tag, { height: 20 * TEXT_SCALE * tagZoom }]}>
         {shownTag ? (
           <CategoryLabel category={shownTag} zoom={tagZoom} />
         ) : (
@@ -53,7 +54,7 @@ export function WordChip({ word, isLast, tag, result, isSelected, zoom, onPress 
             ?
           </AppText>
         )}
-      </View>
+      </Box>
       {result && <ResultMark result={result} />}
     </Key>
   );

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import type { Point } from '@/components/create/use-word-drag';
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Picture } from '@/components/ui/picture';
 import { surfaces } from '@/components/ui/surfaces';
 import { colors, radius, space } from '@/constants/theme';
@@ -20,10 +21,10 @@ export function CarriedWord({ word, finger }: { word: Entry; finger: SharedValue
   }));
   return (
     <Animated.View aria-hidden style={[surfaces.centered, styles.room, position]}>
-      <View style={[surfaces.outlined, surfaces.centered, styles.word]}>
+      <Box style={[surfaces.outlined, surfaces.centered, styles.word]}>
         {word.picture !== undefined && <Picture name={word.picture} size={48} />}
         <AppText variant="word">{word.lemma}</AppText>
-      </View>
+      </Box>
     </Animated.View>
   );
 }

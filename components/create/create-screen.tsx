@@ -1,5 +1,5 @@
 import { useCallback, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { CarriedWord } from '@/components/create/carried-word';
@@ -10,10 +10,11 @@ import { TreeCanvas, type CanvasHandle } from '@/components/create/tree-canvas';
 import { useDrawerActions } from '@/components/create/use-drawer-actions';
 import { useWordDrag } from '@/components/create/use-word-drag';
 import { WordDrawer } from '@/components/create/word-drawer';
+import { Box } from '@/components/ui/base/box';
+import { Scroller } from '@/components/ui/base/scroller';
 import { Tool } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { MascotSays } from '@/components/ui/mascot-says';
-import { Scroller } from '@/components/ui/scroller';
 import { SoundSwitch } from '@/components/ui/sound-switch';
 import { surfaces } from '@/components/ui/surfaces';
 import { Window } from '@/components/ui/window';
@@ -62,7 +63,7 @@ function Bench({ workbench }: { workbench: Workbench }): ReactElement {
   }
 
   const speech = (
-    <View style={styles.inset}>
+    <Box style={styles.inset}>
       <MascotSays
         {...line}
         size={isWide && !isShort ? 72 : 48}
@@ -73,7 +74,7 @@ function Bench({ workbench }: { workbench: Workbench }): ReactElement {
           )
         }
       />
-    </View>
+    </Box>
   );
   const tools = <EditTools editor={editor} level={level} wraps={isWide} />;
 
@@ -81,7 +82,7 @@ function Bench({ workbench }: { workbench: Workbench }): ReactElement {
     <GestureHandlerRootView style={surfaces.fill}>
       <Window title={workbench.isEdit ? 'Edit' : 'Create'} onBack={navigation.goBack} action={<SoundSwitch />}>
         <Scroller tabIndex={-1} bounces={false} contentContainerStyle={styles.page}>
-          <View style={[styles.work, isWide && styles.beside]}>
+          <Box style={[styles.work, isWide && styles.beside]}>
             <TreeCanvas
               ref={canvas}
               sentence={sentence}
@@ -92,24 +93,24 @@ function Bench({ workbench }: { workbench: Workbench }): ReactElement {
               onRemove={(nodeId) => dispatch(edit({ type: 'remove', nodeId }))}
             />
             {isWide && (
-              <View style={styles.side}>
+              <Box style={styles.side}>
                 {speech}
                 {tools}
-              </View>
+              </Box>
             )}
-          </View>
-          <View style={styles.under}>
-            <View style={styles.inset}>
+          </Box>
+          <Box style={styles.under}>
+            <Box style={styles.inset}>
               <SentenceBar
                 wording={wordSentence(sentence)}
                 clashingIds={clashingIds}
                 canSave={verdict.problems.length === 0}
                 onSave={() => dispatch(save(celebrate))}
               />
-            </View>
+            </Box>
             {!isWide && speech}
             {!isWide && tools}
-          </View>
+          </Box>
           <WordDrawer level={level} drag={drag} actions={actions} />
         </Scroller>
       </Window>

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { CategoryLabel } from '@/components/ui/category-label';
 import { Dialog } from '@/components/ui/dialog';
 import { surfaces } from '@/components/ui/surfaces';
@@ -41,7 +41,7 @@ export function SearchDialog({ categories, level, onPick, onClose }: Props): Rea
         onSubmitEditing={() => found[0] && onPick(found[0])}
         value={typed}
       />
-      <View role="group" aria-label="Found words" aria-live="polite" style={surfaces.wrap}>
+      <Box role="group" aria-label="Found words" aria-live="polite" style={surfaces.wrap}>
         {found.length === 0 && <AppText isCentered>{whyNothing(typed, categories, level)}</AppText>}
         {found.map((word, place) => (
           <WordTile
@@ -55,7 +55,7 @@ export function SearchDialog({ categories, level, onPick, onClose }: Props): Rea
             {word.category !== categories[0] && <CategoryLabel category={word.category} />}
           </WordTile>
         ))}
-      </View>
+      </Box>
     </Dialog>
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TEXT_SCALE } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
+import { Scroller } from '@/components/ui/base/scroller';
 import { Tool } from '@/components/ui/button';
 import { Hearable } from '@/components/ui/hearable';
 import { Icon } from '@/components/ui/icon';
-import { Scroller } from '@/components/ui/scroller';
 import { surfaces } from '@/components/ui/surfaces';
 import { WordedText } from '@/components/ui/worded-text';
 import { colors, radius, space } from '@/constants/theme';
@@ -22,8 +23,8 @@ export function SentenceBar({ wording, clashingIds, canSave, onSave }: Props): R
   const { text, tokens } = wording;
   const variant = isWide ? 'bigWord' : tokens.length > MANY_WORDS ? 'smallWord' : 'word';
   return (
-    <View style={styles.bar}>
-      <View role="group" aria-label="Your sentence" aria-live="polite" style={[surfaces.outlined, styles.sentence]}>
+    <Box style={styles.bar}>
+      <Box role="group" aria-label="Your sentence" aria-live="polite" style={[surfaces.outlined, styles.sentence]}>
         <Scroller style={{ maxHeight: (isShort ? 70 : 96) * TEXT_SCALE }} contentContainerStyle={styles.text}>
           <Hearable text={canSave ? text : undefined}>
             <WordedText
@@ -36,7 +37,7 @@ export function SentenceBar({ wording, clashingIds, canSave, onSave }: Props): R
             />
           </Hearable>
         </Scroller>
-      </View>
+      </Box>
       <Tool
         label="Save"
         sign={<Icon name="checkmark" size={28} />}
@@ -46,7 +47,7 @@ export function SentenceBar({ wording, clashingIds, canSave, onSave }: Props): R
         style={isWide ? styles.wideSave : styles.save}
         onPress={onSave}
       />
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '@/components/ui/base/box';
 import { Tool } from '@/components/ui/button';
 import { CategoryShape } from '@/components/ui/category-shape';
 import { Icon } from '@/components/ui/icon';
@@ -47,10 +48,10 @@ export function SlotMenu({ categories, category, parts, onCategory, onAdd }: Pro
       {parts.map((part) => {
         const { name, caption = name } = PART_NAMES[part];
         const sign = (
-          <View style={styles.sign}>
+          <Box style={styles.sign}>
             <Icon name="add" size={20} />
             <CategoryShape category={STRUCTURES[part].shape} size={26} />
-          </View>
+          </Box>
         );
         return (
           <Tool

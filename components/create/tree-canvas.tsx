@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LongPressArea } from '@/components/create/long-press-area';
 import type { Point } from '@/components/create/use-word-drag';
@@ -8,11 +8,13 @@ import { layOutTree, nodeAt, targetOf } from '@/components/tree/tree-layout';
 import { useTreeZoom } from '@/components/tree/use-tree-zoom';
 import { TEXT_SCALE } from '@/components/ui/app-text';
 import { Appear } from '@/components/ui/appear';
+import { Box } from '@/components/ui/base/box';
+import { Scroller } from '@/components/ui/base/scroller';
 import { Icon } from '@/components/ui/icon';
-import { Scroller } from '@/components/ui/scroller';
 import { surfaces } from '@/components/ui/surfaces';
 import { colors, radius, space } from '@/constants/theme';
 import { isEmpty, isSlot, type TreeNode, type TreeSentence } from '@/grammar/tree';
+import type { ScrollHandle } from '@/hooks/use-scroll-reset';
 import { useSize } from '@/hooks/use-size';
 import { useViewport } from '@/hooks/use-viewport';
 
@@ -29,6 +31,7 @@ type Props = {
 };
 
 const ARROW_SIZE = 34;
+const USUAL_SHARE = 0.33;
 
 /** The editable tree. It scrolls both ways and keeps the selected node in view. */
 export function TreeCanvas({
@@ -40,12 +43,13 @@ export function TreeCanvas({
   onRemove,
   ref,
 }: Props): ReactElement {
-  const { scale } = useViewport();
+  const { scale, width, height } = useViewport();
 
   const drawing = useRef<View>(null);
-  const across = useRef<ScrollView>(null);
-  const down = useRef<ScrollView>(null);
-  const [view, { ref: frame, onLayout }] = useSize();
+  const across = useRef<ScrollHandle>(null);
+  const down = useRef<ScrollHandle>(null);
+  // A near guess gives the right zoom, and the tree is then drawn only once.
+  const [view, { ref: frame, onLayout }] = useSize({ width, height: height * USUAL_SHARE });
   const layout = layOutTree(sentence, { hasPictures, isEditable: true });
   const { zoom, toggle } = useTreeZoom(layout, view);
 
@@ -61,8 +65,7 @@ export function TreeCanvas({
   const selected = targetOf(layout.nodes.find(({ node }) => node.id === selectedId) ?? layout.nodes[0], zoom);
   const x = layout.width * zoom > view.width ? Math.max(0, selected.left + (selected.width - view.width) / 2) : 0;
   const y = layout.height * zoom > view.height ? Math.max(0, selected.top + (selected.height - view.height) / 2) : 0;
-  const overflows =
-    view.width > 0 && Math.max(layout.width * zoom - view.width, layout.height * zoom - view.height) > 0;
+  const overflows = Math.max(layout.width * zoom - view.width, layout.height * zoom - view.height) > 0;
   useEffect(() => {
     if (!overflows) return;
     across.current?.scrollTo({ x, animated: false });
@@ -114,7 +117,7 @@ export function TreeCanvas({
           </LongPressArea>
         </Scroller>
       </Scroller>
-      {toggle && <View style={styles.corner}>{toggle}</View>}
+      {toggle && <Box style={styles.corner}>{toggle}</Box>}
     </View>
   );
 }

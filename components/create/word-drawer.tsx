@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { SearchDialog } from '@/components/create/search-dialog';
@@ -9,6 +9,7 @@ import type { DrawerActions } from '@/components/create/use-drawer-actions';
 import { useSlotOffer } from '@/components/create/use-slot-offer';
 import type { WordDrag } from '@/components/create/use-word-drag';
 import { WordShelf } from '@/components/create/word-shelf';
+import { Box } from '@/components/ui/base/box';
 import { Tool } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Strip } from '@/components/ui/strip';
@@ -56,7 +57,7 @@ export function WordDrawer({ level, drag, actions }: Props): ReactElement {
   );
 
   return (
-    <View role="group" aria-label="Word drawer" style={styles.drawer}>
+    <Box role="group" aria-label="Word drawer" style={styles.drawer}>
       <Strip label="Slot menu" startsOverWith={category}>
         <SlotMenu
           categories={categories}
@@ -86,7 +87,7 @@ export function WordDrawer({ level, drag, actions }: Props): ReactElement {
           onClose={() => setIsSearching(false)}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

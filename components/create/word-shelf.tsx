@@ -4,8 +4,9 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { WordDrag } from '@/components/create/use-word-drag';
 import { TEXT_SCALE } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
+import { LongList, type LongListHandle } from '@/components/ui/base/long-list';
 import { RoundButton } from '@/components/ui/button';
-import { LongList, type LongListHandle } from '@/components/ui/long-list';
 import { textWidth } from '@/components/ui/text-width';
 import { WordTile } from '@/components/ui/word-tile';
 import { fontSize, outline, space, target } from '@/constants/theme';
@@ -34,7 +35,7 @@ const PAGE_SHARE = 0.6;
 export function WordShelf({ words, isTall, drag, onPick }: Props): ReactElement {
   const { width, isShort } = useViewport();
   const list = useRef<LongListHandle>(null);
-  const scrolled = useRef({ pageKey: '', offset: 0 });
+
   const usualRows = isShort || TEXT_SCALE > 1.3 ? 1 : 2;
   const rowHeight = Math.round(26 * TEXT_SCALE) + (isShort ? 36 : 54) + space.xs;
   const height = usualRows * rowHeight + (isTall ? target.child + outline.lip + space.xs : 0) - space.xs;
@@ -50,9 +51,7 @@ export function WordShelf({ words, isTall, drag, onPick }: Props): ReactElement 
   const pageKey = words[0]?.id;
 
   function page(direction: 1 | -1): void {
-    const offset =
-      (scrolled.current.pageKey === pageKey ? scrolled.current.offset : 0) + direction * width * PAGE_SHARE;
-    list.current?.scrollToOffset({ offset: Math.max(0, offset), animated: true });
+    list.current?.scrollSideways(direction * width * PAGE_SHARE);
   }
 
   function renderColumn({ item: column, index }: { item: Entry[]; index: number }): ReactElement {
@@ -60,7 +59,7 @@ export function WordShelf({ words, isTall, drag, onPick }: Props): ReactElement 
       ...column.map((word) => textWidth(shownText(word), fontSize.heading) + (isShort && word.picture ? 36 : 0)),
     );
     return (
-      <View
+      <Box
         key={index}
         style={[
           styles.column,
@@ -77,30 +76,29 @@ export function WordShelf({ words, isTall, drag, onPick }: Props): ReactElement 
             size={isShort ? 'low' : 'usual'}
             zoom={zoom}
             style={{ height: tileHeight - outline.lip }}
-            onPointerDown={() => drag.touch(word)}
-            onTouchStart={() => drag.touch(word)}
+            onTouch={() => drag.touch(word)}
             onPress={() => !drag.isDragging() && onPick(word)}
           />
         ))}
-      </View>
+      </Box>
     );
   }
 
   const arrows = hasMouse() && words.length > FEW_WORDS && (
-    <View style={[styles.arrows, rows === 1 && styles.arrowsInLine]}>
+    <Box style={[styles.arrows, rows === 1 && styles.arrowsInLine]}>
       <RoundButton label="Earlier words" icon="chevron-back" repeats onPress={() => page(-1)} />
       <RoundButton label="More words" icon="chevron-forward" repeats onPress={() => page(1)} />
-    </View>
+    </Box>
   );
 
   return (
-    <View style={[styles.shelf, { height }]}>
+    <Box style={[styles.shelf, { height }]}>
       <GestureDetector gesture={drag.gesture} touchAction="pan-x">
         <View collapsable={false} role="group" aria-label="Words" style={styles.list}>
           {words.length <= FEW_WORDS ? (
-            <View style={[styles.content, styles.few]}>
+            <Box style={[styles.content, styles.few]}>
               {columns.map((item, index) => renderColumn({ item, index }))}
-            </View>
+            </Box>
           ) : (
             <LongList
               key={pageKey}
@@ -108,7 +106,7 @@ export function WordShelf({ words, isTall, drag, onPick }: Props): ReactElement 
               contentContainerStyle={styles.content}
               data={columns}
               horizontal
-              onScroll={({ nativeEvent }) => (scrolled.current = { pageKey, offset: nativeEvent.contentOffset.x })}
+
               renderItem={renderColumn}
               screenful={Math.ceil(width / (LEAST_TILE_WIDTH + space.xs))}
             />
@@ -116,7 +114,7 @@ export function WordShelf({ words, isTall, drag, onPick }: Props): ReactElement 
         </View>
       </GestureDetector>
       {arrows}
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { byline } from '@/components/gallery/gallery-row';
 import { SentencePanel } from '@/components/sentences/sentence-panel';
 import { AppText } from '@/components/ui/app-text';
 import { AvatarBadge } from '@/components/ui/avatar-badge';
+import { Box } from '@/components/ui/base/box';
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/dialog';
 import { surfaces } from '@/components/ui/surfaces';
@@ -35,10 +36,10 @@ export function GalleryEntryScreen({ route }: ScreenProps<'GalleryEntry'>): Reac
       }
     >
       <SentencePanel sentence={sentence} />
-      <View style={[surfaces.row, styles.author]}>
+      <Box style={[surfaces.row, styles.author]}>
         <AvatarBadge avatar={sentence.authorAvatar} size={target.adult} />
         <AppText variant="strong">{byline(sentence)}</AppText>
-      </View>
+      </Box>
       {isDeleting && (
         <ConfirmDialog
           title="Delete from gallery?"

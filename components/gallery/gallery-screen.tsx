@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { OpenCreateButton } from '@/components/create/open-create-button';
 import { GalleryRow } from '@/components/gallery/gallery-row';
 import { NOT_SHOWN } from '@/components/sentences/gallery-status';
 import { SentenceListView } from '@/components/sentences/sentence-list-view';
+import { Box } from '@/components/ui/base/box';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Segments } from '@/components/ui/segments';
 import { surfaces } from '@/components/ui/surfaces';
@@ -24,9 +25,9 @@ export function GalleryScreen(): ReactElement {
   const [filter, setFilter] = useState<SentenceList>('gallery');
   return (
     <Window title="Gallery" isTab>
-      <View style={[surfaces.column, styles.filter]}>
+      <Box style={[surfaces.column, styles.filter]}>
         <Segments label="Whose sentences" options={FILTERS} value={filter} onChange={setFilter} />
-      </View>
+      </Box>
       <Entries key={filter} filter={filter} />
     </Window>
   );

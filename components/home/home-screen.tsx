@@ -6,9 +6,10 @@ import { HubButton } from '@/components/home/hub-button';
 import { LessonOffer } from '@/components/home/lesson-offer';
 import { LevelTree } from '@/components/home/level-tree';
 import { StudentCard } from '@/components/home/student-card';
+import { Box } from '@/components/ui/base/box';
+import { Scroller } from '@/components/ui/base/scroller';
 import { Mascot } from '@/components/ui/mascot';
 import { Meadow } from '@/components/ui/meadow';
-import { Scroller } from '@/components/ui/scroller';
 import { artColors, colors, measure, space } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
@@ -44,23 +45,23 @@ export function HomeScreen(): ReactElement {
 
   return (
     <Scroller style={styles.sky} contentContainerStyle={[styles.page, { paddingTop: top }]}>
-      <View
+      <Box
         style={[styles.top, isWide && styles.topRow, { paddingLeft: left + space.md, paddingRight: right + space.md }]}
       >
-        <View style={isWide && styles.half}>
+        <Box style={isWide && styles.half}>
           <StudentCard onSwitch={switchStudent} />
-        </View>
+        </Box>
         <LessonOffer style={isWide && styles.half} />
-      </View>
+      </Box>
       <View style={styles.outdoors} {...measureScene}>
         {scene.width > 0 && (
           <Meadow width={scene.width} height={scene.height} groundHeight={buttons.height + FOOTING} />
         )}
         {treeSize >= LEAST_FIGURE && (
-          <View style={[styles.figures, { bottom: buttons.height }]}>
+          <Box style={[styles.figures, { bottom: buttons.height }]}>
             <Mascot mood="waving" size={Math.round(treeSize * 0.56)} />
             <LevelTree level={level} size={treeSize} />
-          </View>
+          </Box>
         )}
         <View style={styles.hub} {...measureButtons}>
           <HubButton label="Create" picture="pencil" fill={colors.sun} onPress={() => openCreate()} />

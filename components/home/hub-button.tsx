@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Picture } from '@/components/ui/picture';
 import { surfaces } from '@/components/ui/surfaces';
 import { Tappable } from '@/components/ui/tappable';
@@ -19,16 +20,16 @@ export function HubButton({ label, picture, fill, onPress }: Props): ReactElemen
     <Tappable label={label} onPress={onPress} style={styles.button}>
       {({ pressed }) => (
         <>
-          <View style={[styles.lip, pressed && styles.sunk]}>
-            <View style={[surfaces.centered, styles.face, { backgroundColor: fill, height: size, width: size }]}>
+          <Box style={[styles.lip, pressed && styles.sunk]}>
+            <Box style={[surfaces.centered, styles.face, { backgroundColor: fill, height: size, width: size }]}>
               <Picture name={picture} size={size * 0.58} />
-            </View>
-          </View>
-          <View style={[surfaces.outlined, styles.caption]}>
+            </Box>
+          </Box>
+          <Box style={[surfaces.outlined, styles.caption]}>
             <AppText variant="strong" zoom={zoom}>
               {label}
             </AppText>
-          </View>
+          </Box>
         </>
       )}
     </Tappable>

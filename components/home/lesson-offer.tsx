@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Button } from '@/components/ui/button';
 import { Hearable } from '@/components/ui/hearable';
 import { surfaces } from '@/components/ui/surfaces';
@@ -24,11 +25,11 @@ export function LessonOffer({ style }: { style: StyleProp<ViewStyle> }): ReactEl
 
   const line = done.length === 0 ? TWIG_SAYS.welcome : TWIG_SAYS.nextLesson;
   return (
-    <View style={[surfaces.card, styles.offer, style]}>
+    <Box style={[surfaces.card, styles.offer, style]}>
       <Hearable text={line} style={styles.line}>
         <AppText variant="note">{line}</AppText>
       </Hearable>
-      <View style={styles.buttons}>
+      <Box style={styles.buttons}>
         <Button
           label={`Learn ${PARTS_OF_SPEECH[skill].plural.toLowerCase()}`}
           icon="play"
@@ -37,8 +38,8 @@ export function LessonOffer({ style }: { style: StyleProp<ViewStyle> }): ReactEl
           onPress={() => navigation.navigate('Lesson', { skill })}
         />
         <Button label="Skip" onPress={() => dispatch(skipLessons())} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { LevelProgress } from '@/components/levels/level-progress';
 import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
 import { AvatarBadge } from '@/components/ui/avatar-badge';
+import { Box } from '@/components/ui/base/box';
 import { Tool } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { LevelBadge } from '@/components/ui/level-badge';
@@ -15,24 +16,24 @@ import { useStudent } from '@/hooks/use-store';
 export function StudentCard({ onSwitch }: { onSwitch: () => void }): ReactElement {
   const { avatar, displayName, level } = useStudent();
   return (
-    <View style={[surfaces.card, styles.card]}>
-      <View style={surfaces.row}>
+    <Box style={[surfaces.card, styles.card]}>
+      <Box style={surfaces.row}>
         <AvatarBadge avatar={avatar} size={target.adult} />
-        <View style={styles.name}>
+        <Box style={styles.name}>
           <AppText role="heading" variant="heading">
             {displayName}
           </AppText>
           <LevelBadge level={level} />
-        </View>
-      </View>
-      <View style={styles.bottom}>
-        <View style={styles.progress}>
+        </Box>
+      </Box>
+      <Box style={styles.bottom}>
+        <Box style={styles.progress}>
           <LevelProgress />
-        </View>
+        </Box>
         <SoundSwitch />
         <Tool label="Switch student" caption="Switch" sign={<Icon name="people" />} onPress={onSwitch} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,9 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
+import { KeptScreen } from '@/components/ui/base/kept-screen';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { surfaces } from '@/components/ui/surfaces';
 import { Tappable } from '@/components/ui/tappable';
@@ -19,8 +21,8 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+    <Box style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <Box role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name }, index) => (
           <Tappable
             key={key}
@@ -41,14 +43,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             </AppText>
           </Tappable>
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
-/** On the web a tab that is out of view would still be reached by the keyboard. */
 export function TabScene({ children }: { children: ReactNode }): ReactElement {
-  return <View style={useIsFocused() ? surfaces.fill : styles.hidden}>{children}</View>;
+  return <KeptScreen isInView={useIsFocused()}>{children}</KeptScreen>;
 }
 
 const styles = StyleSheet.create({
@@ -74,5 +75,4 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colors.sun, borderColor: colors.ink },
   pressed: { backgroundColor: colors.mist },
-  hidden: { display: 'none' },
 });

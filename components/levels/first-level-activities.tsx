@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SkillBars } from '@/components/levels/skill-bars';
 import { PracticeTiles } from '@/components/practice/practice-tiles';
+import { Box } from '@/components/ui/base/box';
 import { CategoryKey } from '@/components/ui/category-key';
 import { Later } from '@/components/ui/later';
 import { ResultMark } from '@/components/ui/result-mark';
@@ -24,7 +25,7 @@ export function FirstLevelActivities(): ReactElement {
     <>
       {hasLessons && (
         <Section title="Lessons">
-          <View style={[surfaces.wrap, styles.lessons]}>
+          <Box style={[surfaces.wrap, styles.lessons]}>
             {SKILLS.map((skill) => (
               <CategoryKey
                 key={skill}
@@ -35,7 +36,7 @@ export function FirstLevelActivities(): ReactElement {
                 {done.includes(skill) && <ResultMark result="correct" />}
               </CategoryKey>
             ))}
-          </View>
+          </Box>
         </Section>
       )}
       <PracticeTiles title="Practice" plans={['mixed', ...DRILLS]} />

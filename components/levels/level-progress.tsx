@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Icon } from '@/components/ui/icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { artColors, space } from '@/constants/theme';
@@ -13,14 +14,14 @@ export function LevelProgress({ isExplained }: { isExplained?: boolean }): React
   const window = useAppSelector((state) => state.student.window);
   const { fraction, summary, nextStep } = standingOf(student, window);
   return (
-    <View style={styles.progress}>
+    <Box style={styles.progress}>
       <ProgressBar label={summary} fraction={fraction} />
-      <View style={styles.summary}>
+      <Box style={styles.summary}>
         <Icon name="star" size={18} color={artColors.orange} />
         <AppText variant="label">{summary}</AppText>
-      </View>
+      </Box>
       {isExplained && <AppText variant="small">{nextStep}</AppText>}
-    </View>
+    </Box>
   );
 }
 

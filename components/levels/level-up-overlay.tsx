@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { LevelTree } from '@/components/home/level-tree';
 import { UnlockList } from '@/components/levels/unlock-list';
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { Mascot } from '@/components/ui/mascot';
@@ -32,10 +33,10 @@ export function LevelUpOverlay(): ReactElement | null {
       onClose={dismiss}
       footer={<Button label="Keep going" icon="arrow-forward" tone="main" onPress={dismiss} />}
     >
-      <View style={[surfaces.outlined, styles.figures]}>
+      <Box style={[surfaces.outlined, styles.figures]}>
         <Mascot mood="cheering" size={104} />
         <LevelTree level={level} size={140} />
-      </View>
+      </Box>
       <AppText variant="hero" isCentered>{`Level ${level}`}</AppText>
       <AppText variant="note" isCentered>
         Your tree grew! Now you can use:

@@ -1,9 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { LevelTree } from '@/components/home/level-tree';
 import { LevelProgress } from '@/components/levels/level-progress';
 import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Key } from '@/components/ui/key';
 import { surfaces } from '@/components/ui/surfaces';
@@ -30,16 +31,16 @@ export function LevelsScreen(): ReactElement {
   const student = useStudent();
   return (
     <Page title="Levels" isTab>
-      <View style={surfaces.card}>
+      <Box style={surfaces.card}>
         <LevelProgress isExplained />
-      </View>
-      <View>
+      </Box>
+      <Box>
         {LEVELS.map((level) => {
           const { title, adds } = LEVEL_TABLE[level];
           const { text, icon, fill } = statusOf(level, student.level);
           return (
             <Fragment key={level}>
-              {level > 1 && <View style={[styles.trail, level <= student.level && styles.walked]} />}
+              {level > 1 && <Box style={[styles.trail, level <= student.level && styles.walked]} />}
               <Key
                 label={`Level ${level}: ${title}. ${text}`}
                 fill={fill}
@@ -47,20 +48,20 @@ export function LevelsScreen(): ReactElement {
                 onPress={() => navigation.navigate('Level', { level })}
               >
                 <LevelTree level={level} size={TREE_SIZE} />
-                <View style={surfaces.fill}>
+                <Box style={surfaces.fill}>
                   <AppText variant="heading">{`Level ${level}: ${title}`}</AppText>
                   <AppText variant="small">{adds.map((structure) => STRUCTURES[structure].name).join(' · ')}</AppText>
-                  <View style={styles.status}>
+                  <Box style={styles.status}>
                     <Icon name={icon} size={18} />
                     <AppText variant="label">{text}</AppText>
-                  </View>
-                </View>
+                  </Box>
+                </Box>
                 <Icon name="chevron-forward" />
               </Key>
             </Fragment>
           );
         })}
-      </View>
+      </Box>
     </Page>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { CategoryShape } from '@/components/ui/category-shape';
 import { Icon } from '@/components/ui/icon';
 import { surfaces } from '@/components/ui/surfaces';
@@ -15,24 +16,24 @@ import { ALL_WORDS } from '@/grammar/lexicon';
 export function UnlockList({ level }: { level: Level }): ReactElement {
   const newWords = ALL_WORDS.filter(({ minLevel }) => minLevel === level).length;
   return (
-    <View role="list" style={styles.list}>
+    <Box role="list" style={styles.list}>
       {LEVEL_TABLE[level].adds.map((structure) => {
         const { name, example, shape } = STRUCTURES[structure];
         return (
-          <View key={structure} role="listitem" style={surfaces.row}>
+          <Box key={structure} role="listitem" style={surfaces.row}>
             <CategoryShape category={shape} size={28} />
-            <View style={styles.words}>
+            <Box style={styles.words}>
               <AppText variant="strong">{name}</AppText>
               <AppText isSoft>{example}</AppText>
-            </View>
-          </View>
+            </Box>
+          </Box>
         );
       })}
-      <View role="listitem" style={surfaces.row}>
+      <Box role="listitem" style={surfaces.row}>
         <Icon name="book" size={28} color={colors.lip} />
         <AppText variant="strong">{`${newWords} ${level > 1 ? 'new ' : ''}words`}</AppText>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '@/components/ui/base/box';
 import { CategoryKey } from '@/components/ui/category-key';
 import { RESULT_FILLS, ResultMark, resultOf } from '@/components/ui/result-mark';
 import { Scene } from '@/components/ui/scene';
@@ -24,11 +25,11 @@ export function ChoiceQuestion({ item, chosen, isChecked, onChoose }: Props): Re
 
   return (
     <>
-      <View style={[surfaces.paper, styles.panel]}>
+      <Box style={[surfaces.paper, styles.panel]}>
         <Scene pictures={item.picture ? [item.picture] : []} height={isShort ? 72 : 124 * zoom} />
         <SentenceText text={text} zoom={zoom} />
-      </View>
-      <View role="group" aria-label="Choices" style={[surfaces.wrap, styles.choices]}>
+      </Box>
+      <Box role="group" aria-label="Choices" style={[surfaces.wrap, styles.choices]}>
         {item.choices.map(({ label, isRight, category, picture }) => {
           const result = isChecked && (isRight || label === chosen) ? resultOf(isRight) : undefined;
           const props = {
@@ -47,7 +48,7 @@ export function ChoiceQuestion({ item, chosen, isChecked, onChoose }: Props): Re
             <WordTile key={label} text={label} picture={picture} size="large" zoom={zoom} {...props} />
           );
         })}
-      </View>
+      </Box>
     </>
   );
 }

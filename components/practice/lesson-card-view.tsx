@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TEXT_SCALE } from '@/components/ui/app-text';
 import { Appear } from '@/components/ui/appear';
+import { Box } from '@/components/ui/base/box';
 import { CategoryLabel } from '@/components/ui/category-label';
 import { Key } from '@/components/ui/key';
 import { Picture } from '@/components/ui/picture';
@@ -29,10 +30,10 @@ export function LessonCardView({ card, isTurned, isPointedAt, onPress }: Props):
       style={[styles.card, styles.face, isUpright && styles.upright]}
       onPress={onPress}
     >
-      <View style={[surfaces.centered, { height: pictureSize, width: 1.5 * pictureSize }]}>
+      <Box style={[surfaces.centered, { height: pictureSize, width: 1.5 * pictureSize }]}>
         {face.picture && <Picture {...face.picture} size={pictureSize} />}
-      </View>
-      <View style={isUpright ? surfaces.centered : styles.words}>
+      </Box>
+      <Box style={isUpright ? surfaces.centered : styles.words}>
         <WordedText
           variant="bigWord"
           zoom={isUpright ? 1.2 : 1}
@@ -40,10 +41,10 @@ export function LessonCardView({ card, isTurned, isPointedAt, onPress }: Props):
           ending={face.ending}
           isLit={isTurned}
         />
-        <View style={styles.labels}>
+        <Box style={styles.labels}>
           {isTurned && face.tokens.map(({ nodeId, category }) => <CategoryLabel key={nodeId} category={category} />)}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {isPointedAt && (
         <Appear motion="bounce" style={styles.finger}>
           <Picture name="backhand-index-pointing-up" size={40} />

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { LessonCardView } from '@/components/practice/lesson-card-view';
 import { PracticeTiles } from '@/components/practice/practice-tiles';
+import { Box } from '@/components/ui/base/box';
 import { Button } from '@/components/ui/button';
 import { DrillFrame } from '@/components/ui/drill-frame';
 import { MascotSays } from '@/components/ui/mascot-says';
@@ -78,7 +79,7 @@ export function LessonScreen({ route }: ScreenProps<'Lesson'>): ReactElement {
       canGoOn={isDone}
       onNext={next}
     >
-      <View role="group" aria-label="Cards" style={[surfaces.wrap, styles.cards]}>
+      <Box role="group" aria-label="Cards" style={[surfaces.wrap, styles.cards]}>
         {cards.map((card, place) => (
           <LessonCardView
             key={place}
@@ -88,7 +89,7 @@ export function LessonScreen({ route }: ScreenProps<'Lesson'>): ReactElement {
             onPress={() => turn(place)}
           />
         ))}
-      </View>
+      </Box>
     </DrillFrame>
   );
 }

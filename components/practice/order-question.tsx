@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TreeDrawing } from '@/components/tree/tree-drawing';
 import { layOutTree, type PlacedNode } from '@/components/tree/tree-layout';
-import { Scroller } from '@/components/ui/scroller';
+import { Box } from '@/components/ui/base/box';
+import { Scroller } from '@/components/ui/base/scroller';
 import { surfaces } from '@/components/ui/surfaces';
 import { WordTile } from '@/components/ui/word-tile';
 import { space } from '@/constants/theme';
@@ -41,7 +42,7 @@ export function OrderQuestion({ item, placed, isChecked, onChange }: Props): Rea
 
   return (
     <>
-      <View style={surfaces.paper}>
+      <Box style={surfaces.paper}>
         <Scroller horizontal contentContainerStyle={styles.tree}>
           {isChecked ? (
             <TreeDrawing layout={solved} zoom={zoom} />
@@ -54,8 +55,8 @@ export function OrderQuestion({ item, placed, isChecked, onChange }: Props): Rea
             />
           )}
         </Scroller>
-      </View>
-      <View role="group" aria-label="Choices" style={surfaces.wrap}>
+      </Box>
+      <Box role="group" aria-label="Choices" style={surfaces.wrap}>
         {item.tiles.map((tile) => {
           const { text, picture } = wordOf(tile);
           return (
@@ -73,7 +74,7 @@ export function OrderQuestion({ item, placed, isChecked, onChange }: Props): Rea
             />
           );
         })}
-      </View>
+      </Box>
     </>
   );
 }

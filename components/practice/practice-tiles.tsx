@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TEXT_SCALE } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Tool } from '@/components/ui/button';
 import { Picture } from '@/components/ui/picture';
 import { Section } from '@/components/ui/section';
@@ -26,7 +27,7 @@ export function PracticeTiles({ title, plans }: { title: string; plans: Practice
   if (!useFlag('practice')) return null;
   return (
     <Section title={title}>
-      <View style={surfaces.wrap}>
+      <Box style={surfaces.wrap}>
         {plans.map((plan) => (
           <Tool
             key={plan}
@@ -37,7 +38,7 @@ export function PracticeTiles({ title, plans }: { title: string; plans: Practice
             onPress={() => navigation.navigate('Practice', { plan })}
           />
         ))}
-      </View>
+      </Box>
     </Section>
   );
 }

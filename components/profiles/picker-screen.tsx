@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
 import { AvatarBadge } from '@/components/ui/avatar-badge';
+import { Box } from '@/components/ui/base/box';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Greeting } from '@/components/ui/greeting';
@@ -45,20 +46,20 @@ export function PickerScreen(): ReactElement {
   if (profiles.length === 0) {
     return (
       <Outdoors>
-        <View style={[surfaces.card, styles.empty]}>
+        <Box style={[surfaces.card, styles.empty]}>
           <EmptyState mood="waving" message={NOTICES.noStudents}>
             {adultButton}
           </EmptyState>
-        </View>
+        </Box>
       </Outdoors>
     );
   }
 
   return (
     <Outdoors>
-      <View style={styles.corner}>{adultButton}</View>
+      <Box style={styles.corner}>{adultButton}</Box>
       <Greeting title="Who are you?" size={(isFew ? 112 : 80) * growth} />
-      <View style={[surfaces.wrap, styles.tiles]}>
+      <Box style={[surfaces.wrap, styles.tiles]}>
         {shown.map(({ id, avatar, displayName, level }) => (
           <Key
             key={id}
@@ -73,7 +74,7 @@ export function PickerScreen(): ReactElement {
             <LevelBadge level={level} />
           </Key>
         ))}
-      </View>
+      </Box>
     </Outdoors>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { galleryStatus } from '@/components/sentences/gallery-status';
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { space, target } from '@/constants/theme';
@@ -14,16 +15,16 @@ type Props = { sentence: SavedSentence; onShare: () => void };
 export function GalleryShare({ sentence, onShare }: Props): ReactElement {
   const status = galleryStatus(sentence);
   return (
-    <View role="status" aria-live="polite">
+    <Box role="status" aria-live="polite">
       {status === undefined ? (
         <Button label="Share to gallery" icon="images" onPress={onShare} />
       ) : (
-        <View style={styles.status}>
+        <Box style={styles.status}>
           <Icon name={sentence.hidden ? 'eye-off' : 'checkmark'} />
           <AppText variant="strong">{status}</AppText>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

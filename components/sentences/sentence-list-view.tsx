@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { LongList } from '@/components/ui/long-list';
-import { Scroller } from '@/components/ui/scroller';
+import { Box } from '@/components/ui/base/box';
+import { LongList } from '@/components/ui/base/long-list';
+import { Scroller } from '@/components/ui/base/scroller';
 import { surfaces } from '@/components/ui/surfaces';
 import { space } from '@/constants/theme';
 import type { PagedSentences } from '@/hooks/use-sentence-list';
-import { noteActivity } from '@/services/activity';
 import type { ListedSentence } from '@/types/sentence';
 
 type Props = { list: PagedSentences; empty: ReactElement; renderRow: (sentence: ListedSentence) => ReactElement };
@@ -21,11 +21,10 @@ export function SentenceListView({ list, empty, renderRow }: Props): ReactElemen
       contentContainerStyle={styles.list}
       data={list.sentences}
       keyExtractor={({ id }) => id}
-
       onEndReached={list.loadMore}
       screenful={ROWS_IN_VIEW}
-      onScroll={noteActivity}
-      renderItem={({ item }) => <View style={[surfaces.column, styles.row]}>{renderRow(item)}</View>}
+
+      renderItem={({ item }) => <Box style={[surfaces.column, styles.row]}>{renderRow(item)}</Box>}
     />
   );
 }

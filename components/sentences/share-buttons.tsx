@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { drawableTree } from '@/components/sentences/sentence-panel';
 import { ShareCard } from '@/components/sentences/share-card';
+import { Box } from '@/components/ui/base/box';
 import { Button } from '@/components/ui/button';
 import { Later } from '@/components/ui/later';
 import { surfaces } from '@/components/ui/surfaces';
@@ -27,7 +28,7 @@ export function ShareButtons({ sentence }: { sentence: SavedSentence }): ReactEl
   }
 
   return (
-    <View style={surfaces.wrap}>
+    <Box style={surfaces.wrap}>
       {hasImage && (
         <Later>
           <ShareCard ref={card} sentence={tree} text={sentence.text} />
@@ -47,7 +48,7 @@ export function ShareButtons({ sentence }: { sentence: SavedSentence }): ReactEl
         style={styles.button}
         onPress={() => offer({ text: tree ? outlineOf(tree) : sentence.text })}
       />
-    </View>
+    </Box>
   );
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TreeDrawing } from '@/components/tree/tree-drawing';
 import { layOutTree } from '@/components/tree/tree-layout';
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { APP_NAME } from '@/constants/strings';
 import { colors, measure, space } from '@/constants/theme';
 import type { TreeSentence } from '@/grammar/tree';
@@ -15,7 +16,7 @@ export function ShareCard({ sentence, text, ref }: Props): ReactElement {
   const layout = layOutTree(sentence, { hasPictures: false, isEditable: false });
   const width = Math.max(layout.width + 2 * space.xl, measure.dialog);
   return (
-    <View aria-hidden style={[styles.offScreen, { left: -width - measure.wideColumn, width }]}>
+    <Box aria-hidden style={[styles.offScreen, { left: -width - measure.wideColumn, width }]}>
       <View ref={ref} collapsable={false} style={[styles.card, { width }]}>
         <AppText variant="bigWord" isCentered>
           {text}
@@ -25,7 +26,7 @@ export function ShareCard({ sentence, text, ref }: Props): ReactElement {
           {APP_NAME}
         </AppText>
       </View>
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Outdoors } from '@/components/ui/outdoors';
@@ -14,14 +15,14 @@ type Props = { message: string; action?: string; onRetry?: () => void };
 export function StartupMessage({ message, action = 'Try again', onRetry }: Props): ReactElement {
   return (
     <Outdoors>
-      <View role="alert" style={[surfaces.card, styles.card]}>
+      <Box role="alert" style={[surfaces.card, styles.card]}>
         <AppText role="heading" variant="strong" isSoft isCentered>
           {APP_NAME}
         </AppText>
         <EmptyState mood="oops" message={message}>
           {onRetry && <Button label={action} icon="refresh" tone="main" onPress={onRetry} />}
         </EmptyState>
-      </View>
+      </Box>
     </Outdoors>
   );
 }

@@ -6,6 +6,7 @@ import { TreeNodeView } from '@/components/tree/tree-node-view';
 import { Appear } from '@/components/ui/appear';
 import { Drawing } from '@/components/ui/art/drawing';
 import { line } from '@/components/ui/art/shapes';
+import { Box } from '@/components/ui/base/box';
 import { artColors, duration } from '@/constants/theme';
 import { categoryOf, isSlot } from '@/grammar/tree';
 
@@ -90,9 +91,9 @@ export function TreeDrawing({
             {view}
           </Appear>
         ) : (
-          <View key={node.id} style={place}>
+          <Box key={node.id} style={place}>
             {view}
-          </View>
+          </Box>
         );
       })}
       {children}

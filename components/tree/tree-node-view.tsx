@@ -1,8 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PICTURE_SIZE, PILL_HEIGHT } from '@/components/tree/tree-layout';
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { CategoryLabel } from '@/components/ui/category-label';
 import { Icon } from '@/components/ui/icon';
 import { Picture } from '@/components/ui/picture';
@@ -30,7 +31,7 @@ export const TreeNodeView = memo(function TreeNodeView(props: Props): ReactEleme
   const { id, category, text, picture, isMany, isSelected, clashes, zoom, onPress } = props;
   const label = `${category ? `${category}: ${text || 'empty'}` : text}${clashes ? ', needs a fix' : ''}`;
   const face = (
-    <View
+    <Box
       style={[
         surfaces.outlined,
         surfaces.centered,
@@ -50,14 +51,14 @@ export const TreeNodeView = memo(function TreeNodeView(props: Props): ReactEleme
       {text === '' && <Icon name="add" size={28 * zoom} color={colors.softInk} />}
       {category && <CategoryLabel category={category} zoom={zoom} />}
       {clashes && <ResultMark result="wrong" />}
-    </View>
+    </Box>
   );
 
   if (!onPress) {
     return (
-      <View accessible role="img" aria-label={label} style={styles.node}>
+      <Box accessible role="img" aria-label={label} style={styles.node}>
         {face}
-      </View>
+      </Box>
     );
   }
   return (

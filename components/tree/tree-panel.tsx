@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { TreeDrawing, type TreeDrawingProps } from '@/components/tree/tree-drawing';
 import { layOutTree } from '@/components/tree/tree-layout';
 import { useTreeZoom } from '@/components/tree/use-tree-zoom';
-import { Scroller } from '@/components/ui/scroller';
+import { Box } from '@/components/ui/base/box';
+import { Scroller } from '@/components/ui/base/scroller';
 import { surfaces } from '@/components/ui/surfaces';
 import { measure, outline, space, target } from '@/constants/theme';
 import type { TreeSentence } from '@/grammar/tree';
@@ -26,12 +27,12 @@ export function TreePanel({ sentence, hasPictures, grows, columnWidth = measure.
   const width = Math.min(viewport.width, columnWidth) - 2 * (space.lg + outline.thick);
   const { zoom, toggle } = useTreeZoom(layout, { width, height: Math.max(layout.height, HEIGHT_TO_GROW_TO) });
   return (
-    <View style={[surfaces.paper, styles.panel, zoom < 1 && styles.belowToggle]}>
+    <Box style={[surfaces.paper, styles.panel, zoom < 1 && styles.belowToggle]}>
       <Scroller horizontal persistentScrollbar contentContainerStyle={styles.content}>
         <TreeDrawing layout={layout} zoom={zoom} grows={grows} />
       </Scroller>
-      {toggle && <View style={styles.corner}>{toggle}</View>}
-    </View>
+      {toggle && <Box style={styles.corner}>{toggle}</Box>}
+    </Box>
   );
 }
 

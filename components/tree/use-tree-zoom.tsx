@@ -12,7 +12,7 @@ type Room = { width: number; height: number };
 export function useTreeZoom(layout: TreeLayout, room: Room): { zoom: number; toggle: ReactElement | null } {
   const [isWhole, setIsWhole] = useState(false);
   const fit = Math.min(room.width / layout.width, room.height / layout.height);
-  const overflows = room.width > 0 && room.width / layout.width < WORTH_FITTING;
+  const overflows = room.width / layout.width < WORTH_FITTING;
   if (!overflows) return { zoom: ZOOM_STEPS.find((step) => step <= fit) ?? 1, toggle: null };
   return {
     zoom: isWhole ? fit : 1,

@@ -1,18 +1,23 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
+import { PlainText, type PlainTextProps } from '@/components/ui/base/plain-text';
 import { colors, fontFamily, fontSize } from '@/constants/theme';
 import { systemTextScale } from '@/services/text-scale';
 
 /** The reader's text size, up to 200%. It is applied here, not by the platform, so that the tree can size its nodes. */
 export const TEXT_SCALE = Math.min(2, Math.max(1, systemTextScale()));
 
-type Props = TextProps & { variant?: keyof typeof variants; isCentered?: boolean; isSoft?: boolean; zoom?: number };
+type Props = PlainTextProps & {
+  variant?: keyof typeof variants;
+  isCentered?: boolean;
+  isSoft?: boolean;
+  zoom?: number;
+};
 
 export function AppText({ variant = 'body', isCentered, isSoft, zoom = 1, style, ...props }: Props): ReactElement {
   return (
-    <Text
-      allowFontScaling={false}
+    <PlainText
       aria-level={props.role === 'heading' ? 1 : undefined}
       style={[
         variants[variant],

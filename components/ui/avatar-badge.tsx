@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '@/components/ui/base/box';
 import { Icon } from '@/components/ui/icon';
 import { surfaces } from '@/components/ui/surfaces';
 import { artColors, colors } from '@/constants/theme';
@@ -19,10 +19,10 @@ const FILLS = [
 export function AvatarBadge({ avatar, size }: { avatar: Avatar; size: number }): ReactElement {
   const backgroundColor = FILLS[AVATARS.indexOf(avatar) % FILLS.length];
   return (
-    <View
+    <Box
       style={[surfaces.outlined, surfaces.centered, { backgroundColor, borderRadius: size, height: size, width: size }]}
     >
       <Icon name={avatar} size={Math.round(size * 0.56)} />
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { CategoryShape } from '@/components/ui/category-shape';
 import { Key, type KeyProps } from '@/components/ui/key';
 import { PARTS_OF_SPEECH } from '@/constants/strings';
@@ -19,19 +20,19 @@ export function CategoryKey({ category, children, ...props }: Props): ReactEleme
   return (
     <Key
       label={category}
-      accessibilityHint={PARTS_OF_SPEECH[category].question}
+      hint={PARTS_OF_SPEECH[category].question}
       style={[isSmall ? styles.smallKey : styles.key, isUpright ? styles.upright : styles.face]}
       {...props}
     >
       <CategoryShape category={category} size={isSmall ? 24 : 32 * zoom} />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <AppText variant={isSmall ? 'label' : zoom > 1 ? 'heading' : 'strong'} isCentered={isUpright}>
           {category}
         </AppText>
         <AppText variant="small" isCentered={isUpright}>
           {PARTS_OF_SPEECH[category].question}
         </AppText>
-      </View>
+      </Box>
       {children}
     </Key>
   );

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { Appear } from '@/components/ui/appear';
+import { Box } from '@/components/ui/base/box';
+import { Scroller } from '@/components/ui/base/scroller';
 import { Button, RoundButton } from '@/components/ui/button';
-import { Scroller } from '@/components/ui/scroller';
 import { Stage } from '@/components/ui/stage';
 import { surfaces } from '@/components/ui/surfaces';
 import { colors, measure, outline, radius, space } from '@/constants/theme';
@@ -35,18 +36,18 @@ export function Dialog({ title, onClose, isPinned, footer, children }: Props): R
     >
       <Stage>
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-          <View style={[styles.room, !isPinned && styles.middle, { marginBottom: bottom, marginTop: top }]}>
+          <Box style={[styles.room, !isPinned && styles.middle, { marginBottom: bottom, marginTop: top }]}>
             <Appear motion="spring" style={styles.window}>
-              <View style={styles.titleBar}>
+              <Box style={styles.titleBar}>
                 <AppText role="heading" variant="heading" style={surfaces.fill}>
                   {title}
                 </AppText>
                 <RoundButton label="Close" icon="close" onPress={onClose} />
-              </View>
+              </Box>
               <Scroller contentContainerStyle={styles.body}>{children}</Scroller>
-              {footer && <View style={styles.footer}>{footer}</View>}
+              {footer && <Box style={styles.footer}>{footer}</Box>}
             </Appear>
-          </View>
+          </Box>
         </KeyboardAvoidingView>
       </Stage>
     </Modal>

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
+import { Scroller } from '@/components/ui/base/scroller';
 import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { Scroller } from '@/components/ui/scroller';
 import { SoundSwitch } from '@/components/ui/sound-switch';
 import { surfaces } from '@/components/ui/surfaces';
 import { Window } from '@/components/ui/window';
@@ -44,16 +45,16 @@ export function DrillFrame(props: Props): ReactElement {
   return (
     <Window title={title} onBack={onClose} action={<SoundSwitch />} footer={button}>
       <Scroller {...page} contentContainerStyle={[surfaces.column, styles.content]}>
-        <View style={surfaces.row}>
-          <View style={surfaces.fill}>
+        <Box style={surfaces.row}>
+          <Box style={surfaces.fill}>
             <ProgressBar
               label={`${title} progress`}
               fraction={(isStepDone ? step : step - 1) / stepCount}
               height={10}
             />
-          </View>
+          </Box>
           <AppText variant="label">{`${step} of ${stepCount}`}</AppText>
-        </View>
+        </Box>
         {speech}
         {children}
       </Scroller>

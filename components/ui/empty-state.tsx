@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Mascot, type Mood } from '@/components/ui/mascot';
 import { measure, space } from '@/constants/theme';
 
@@ -9,13 +10,13 @@ type Props = { message: string; mood?: Mood; children?: ReactNode };
 
 export function EmptyState({ message, mood = 'thinking', children }: Props): ReactElement {
   return (
-    <View style={styles.empty}>
+    <Box style={styles.empty}>
       <Mascot mood={mood} size={140} />
       <AppText variant="heading" isCentered>
         {message}
       </AppText>
       {children}
-    </View>
+    </Box>
   );
 }
 

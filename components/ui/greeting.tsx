@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Mascot } from '@/components/ui/mascot';
 import { surfaces } from '@/components/ui/surfaces';
 import { colors, outline, space } from '@/constants/theme';
@@ -9,14 +10,14 @@ import { colors, outline, space } from '@/constants/theme';
 /** Twig waving beside a sign, as the title of a screen on the meadow. */
 export function Greeting({ title, size }: { title: string; size: number }): ReactElement {
   return (
-    <View style={styles.greeting}>
+    <Box style={styles.greeting}>
       <Mascot mood="waving" size={size} />
-      <View style={[surfaces.card, styles.sign]}>
+      <Box style={[surfaces.card, styles.sign]}>
         <AppText role="heading" variant="title" isCentered>
           {title}
         </AppText>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

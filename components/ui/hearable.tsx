@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Box } from '@/components/ui/base/box';
 import { Icon } from '@/components/ui/icon';
 import { surfaces } from '@/components/ui/surfaces';
 import { Tappable } from '@/components/ui/tappable';
@@ -14,8 +15,8 @@ type Props = { text: string | undefined; style?: StyleProp<ViewStyle>; children:
 export function Hearable({ text, style, children }: Props): ReactElement {
   const say = useSay();
   const canSpeak = useCanSpeak();
-  const content = <View style={surfaces.fill}>{children}</View>;
-  if (!canSpeak || text === undefined) return <View style={[styles.panel, style]}>{content}</View>;
+  const content = <Box style={surfaces.fill}>{children}</Box>;
+  if (!canSpeak || text === undefined) return <Box style={[styles.panel, style]}>{content}</Box>;
   return (
     <Tappable
       label={`Hear: ${text}`}

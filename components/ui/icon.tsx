@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import glyphs from '@/assets/generated/icon-glyphs.json';
+import { PlainText } from '@/components/ui/base/plain-text';
 import { colors, fontFamily } from '@/constants/theme';
 
 /** The Ionicons that `constants/icons.json` lists, which the asset build takes from @expo/vector-icons. */
@@ -11,9 +12,9 @@ type Props = { name: IconName; size?: number; color?: string };
 
 export function Icon({ name, size = 24, color = colors.ink }: Props): ReactElement {
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.icon, { color, fontSize: size, lineHeight: size }]}>
+    <PlainText aria-hidden style={[styles.icon, { color, fontSize: size, lineHeight: size }]}>
       {String.fromCodePoint(glyphs[name])}
-    </Text>
+    </PlainText>
   );
 }
 

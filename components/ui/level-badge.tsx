@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { surfaces } from '@/components/ui/surfaces';
 import { colors, radius, space } from '@/constants/theme';
 import type { Level } from '@/grammar/entries';
@@ -9,9 +10,9 @@ import type { Level } from '@/grammar/entries';
 /** One color for all levels, so that no child's tile stands out as behind. */
 export function LevelBadge({ level }: { level: Level }): ReactElement {
   return (
-    <View style={[surfaces.outlined, styles.badge]}>
+    <Box style={[surfaces.outlined, styles.badge]}>
       <AppText variant="label">{`Level ${level}`}</AppText>
-    </View>
+    </Box>
   );
 }
 

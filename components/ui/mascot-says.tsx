@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
 import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Hearable } from '@/components/ui/hearable';
 import { Mascot, type Mood } from '@/components/ui/mascot';
 import { surfaces } from '@/components/ui/surfaces';
@@ -47,20 +48,20 @@ export function MascotSays({ text, mood, size = 72, action, isCompact }: Props):
 
   const fill = { backgroundColor: FILLS[mood] };
   return (
-    <View style={styles.row}>
-      <View>
+    <Box style={styles.row}>
+      <Box>
         <Mascot mood={mood} size={TEXT_SCALE > 1.3 ? Math.min(size, 48) : size * zoom} />
-      </View>
-      <View role="status" aria-live="polite" style={styles.bubbleRoom}>
+      </Box>
+      <Box role="status" aria-live="polite" style={styles.bubbleRoom}>
         <Hearable text={text} style={[surfaces.outlined, styles.bubble, fill]}>
           <AppText variant="note" zoom={zoom}>
             {text}
           </AppText>
         </Hearable>
-        <View style={[styles.tail, fill]} />
-      </View>
+        <Box style={[styles.tail, fill]} />
+      </Box>
       {action}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Drawing } from '@/components/ui/art/drawing';
 import { meadowScene } from '@/components/ui/art/meadow-scene';
+import { Box } from '@/components/ui/base/box';
 import { artColors } from '@/constants/theme';
 
 type MeadowProps = { width: number; height: number; groundHeight: number };
@@ -10,9 +11,9 @@ type MeadowProps = { width: number; height: number; groundHeight: number };
 /** A backdrop that stands on its parent's bottom edge, with plain sky above. Its lowest `groundHeight` dp are ground. */
 export function Meadow({ width, height, groundHeight }: MeadowProps): ReactElement {
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.sky]}>
+    <Box aria-hidden style={[StyleSheet.absoluteFill, styles.sky]}>
       <Drawing shapes={meadowScene({ width, height }, groundHeight)} width={width} height={height} scale={1} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { CategoryShape } from '@/components/ui/category-shape';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { surfaces } from '@/components/ui/surfaces';
@@ -15,16 +16,16 @@ type Props = { category: Category; fraction: number; figure: string };
 export function Meter({ category, fraction, figure }: Props): ReactElement {
   const name = PARTS_OF_SPEECH[category].plural;
   return (
-    <View style={surfaces.row}>
+    <Box style={surfaces.row}>
       <CategoryShape category={category} size={28} />
-      <View style={surfaces.fill}>
-        <View style={styles.caption}>
+      <Box style={surfaces.fill}>
+        <Box style={styles.caption}>
           <AppText variant="label">{name}</AppText>
           <AppText variant="small">{figure}</AppText>
-        </View>
+        </Box>
         <ProgressBar label={`${name}: ${figure}`} fraction={fraction} height={10} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

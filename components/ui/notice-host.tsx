@@ -1,9 +1,10 @@
 import { useEffect, useId, useState, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ToastConfig } from 'react-native-toast-message';
 
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Button, RoundButton } from '@/components/ui/button';
 import { surfaces } from '@/components/ui/surfaces';
 import { colors, measure, space } from '@/constants/theme';
@@ -16,12 +17,12 @@ const hosts = createSignal<string[]>([]);
 
 function Notice({ text, children }: { text: string | undefined; children?: ReactNode }): ReactElement {
   return (
-    <View style={[surfaces.card, styles.notice, children !== undefined && styles.failure]}>
+    <Box style={[surfaces.card, styles.notice, children !== undefined && styles.failure]}>
       <AppText role="alert" aria-live="assertive" variant="strong" isCentered>
         {text}
       </AppText>
       {children}
-    </View>
+    </Box>
   );
 }
 
@@ -42,14 +43,14 @@ export function FailureHost(): ReactElement | null {
   }
 
   return (
-    <View style={[styles.top, { top: top + space.sm }]}>
+    <Box style={[styles.top, { top: top + space.sm }]}>
       <Notice text={failed.text}>
-        <View style={surfaces.row}>
+        <Box style={surfaces.row}>
           <Button label="Retry" icon="refresh" tone="main" style={surfaces.fill} onPress={retry} />
           <RoundButton label="Dismiss" icon="close" onPress={notices.clear} />
-        </View>
+        </Box>
       </Notice>
-    </View>
+    </Box>
   );
 }
 

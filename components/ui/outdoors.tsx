@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Box } from '@/components/ui/base/box';
+import { Scroller } from '@/components/ui/base/scroller';
 import { Meadow } from '@/components/ui/meadow';
-import { Scroller } from '@/components/ui/scroller';
 import { surfaces } from '@/components/ui/surfaces';
 import { space } from '@/constants/theme';
 import { useViewport } from '@/hooks/use-viewport';
@@ -15,10 +16,10 @@ export function Outdoors({ children }: { children: ReactNode }): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { width, height } = useViewport();
   return (
-    <View style={[surfaces.fill, { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
+    <Box style={[surfaces.fill, { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
       <Meadow width={width} height={height - top} groundHeight={GROUND_HEIGHT} />
       <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
-    </View>
+    </Box>
   );
 }
 

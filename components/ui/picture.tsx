@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { pictures } from '@/assets/generated/pictures';
 import { Bitmap } from '@/components/ui/art/bitmap';
+import { Box } from '@/components/ui/base/box';
 
 type Props = { name: string; isMany?: boolean; size: number };
 
@@ -18,7 +18,7 @@ export function Picture({ name, isMany, size }: Props): ReactElement {
   const source = pictures[name];
   if (!isMany) return <Bitmap source={source} size={size} />;
   return (
-    <View style={{ height: size, width: size * (0.8 + CROWD_SCALE) }}>
+    <Box style={{ height: size, width: size * (0.8 + CROWD_SCALE) }}>
       {CROWD.map(({ left, top }) => (
         <Bitmap
           key={left}
@@ -27,6 +27,6 @@ export function Picture({ name, isMany, size }: Props): ReactElement {
           place={{ position: 'absolute', left: left * size, top: top * size }}
         />
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Icon } from '@/components/ui/icon';
 import { colors, space } from '@/constants/theme';
 
@@ -13,12 +14,12 @@ export function Problem({ text }: { text: string | undefined }): ReactElement | 
 
   if (!text) return null;
   return (
-    <View role="alert" aria-live="assertive" style={styles.problem}>
+    <Box role="alert" aria-live="assertive" style={styles.problem}>
       <Icon name="alert-circle" size={20} color={colors.deepCoral} />
       <AppText variant="label" style={styles.text}>
         {text}
       </AppText>
-    </View>
+    </Box>
   );
 }
 

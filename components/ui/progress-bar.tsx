@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Bar from 'react-native-progress/Bar';
 
+import { Box } from '@/components/ui/base/box';
 import { colors, outline } from '@/constants/theme';
 
 type Props = { label: string; fraction: number; height?: number };
@@ -9,7 +9,7 @@ type Props = { label: string; fraction: number; height?: number };
 /** It never animates, so a miss is never seen as a loss. */
 export function ProgressBar({ label, fraction, height = 14 }: Props): ReactElement {
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label={label}
@@ -28,6 +28,6 @@ export function ProgressBar({ label, fraction, height = 14 }: Props): ReactEleme
         unfilledColor={colors.white}
         width={null}
       />
-    </View>
+    </Box>
   );
 }

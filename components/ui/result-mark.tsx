@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '@/components/ui/base/box';
 import { Icon } from '@/components/ui/icon';
 import { surfaces } from '@/components/ui/surfaces';
 import { colors, radius } from '@/constants/theme';
@@ -17,9 +18,9 @@ export function resultOf(isRight: boolean): Result {
 export function ResultMark({ result }: { result: Result }): ReactElement {
   const backgroundColor = result === 'correct' ? colors.green : colors.coral;
   return (
-    <View style={[surfaces.outlined, surfaces.centered, styles.mark, { backgroundColor }]}>
+    <Box style={[surfaces.outlined, surfaces.centered, styles.mark, { backgroundColor }]}>
       <Icon name={result === 'correct' ? 'checkmark' : 'close'} size={16} />
-    </View>
+    </Box>
   );
 }
 

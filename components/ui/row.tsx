@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Key } from '@/components/ui/key';
 import { surfaces } from '@/components/ui/surfaces';
@@ -22,18 +23,18 @@ export function Row({ leading, title, isSentence, detail, trailing, isSelected, 
   const content = (
     <>
       {leading}
-      <View style={surfaces.fill}>
+      <Box style={surfaces.fill}>
         <AppText variant={isSentence ? 'smallWord' : 'strong'}>{title}</AppText>
         {detail !== undefined && (
           <AppText variant="small" isSoft>
             {detail}
           </AppText>
         )}
-      </View>
+      </Box>
       {trailing ?? (onPress && <Icon name="chevron-forward" />)}
     </>
   );
-  if (!onPress) return <View style={[surfaces.outlined, styles.row, styles.plain]}>{content}</View>;
+  if (!onPress) return <Box style={[surfaces.outlined, styles.row, styles.plain]}>{content}</Box>;
   return (
     <Key
       label={detail ? `${title} ${detail}` : title}
@@ -49,9 +50,9 @@ export function Row({ leading, title, isSentence, detail, trailing, isSelected, 
 
 export function IconTile({ icon, fill = colors.mist }: { icon: IconName; fill?: string }): ReactElement {
   return (
-    <View style={[surfaces.outlined, surfaces.centered, styles.tile, { backgroundColor: fill }]}>
+    <Box style={[surfaces.outlined, surfaces.centered, styles.tile, { backgroundColor: fill }]}>
       <Icon name={icon} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '@/components/ui/base/box';
 import { Picture } from '@/components/ui/picture';
 import { surfaces } from '@/components/ui/surfaces';
 import { artColors, colors, outline, radius, space } from '@/constants/theme';
@@ -17,18 +18,18 @@ export function Scene({ pictures, action, height }: Props): ReactElement | null 
   if (!doer && !action) return null;
   const size = Math.round(height * 0.68);
   return (
-    <View aria-hidden style={[surfaces.outlined, styles.scene, { height }]}>
-      <View style={styles.grass} />
+    <Box aria-hidden style={[surfaces.outlined, styles.scene, { height }]}>
+      <Box style={styles.grass} />
       {doer && <Picture {...doer} size={size} />}
       {action && (
-        <View style={[surfaces.outlined, styles.bubble, { marginBottom: height * 0.24, padding: height * 0.08 }]}>
+        <Box style={[surfaces.outlined, styles.bubble, { marginBottom: height * 0.24, padding: height * 0.08 }]}>
           <Picture {...action} size={Math.round(height * 0.4)} />
-        </View>
+        </Box>
       )}
       {others.map((picture, index) => (
         <Picture key={index} {...picture} size={size} />
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Icon } from '@/components/ui/icon';
 import { MascotSays } from '@/components/ui/mascot-says';
 import { surfaces } from '@/components/ui/surfaces';
@@ -21,9 +22,9 @@ export function ScoreSummary({ results }: { results: boolean[] }): ReactElement 
         size={104}
         text={isGreat ? TWIG_SAYS.roundGreat : TWIG_SAYS.roundGood}
       />
-      <View style={[surfaces.paper, styles.score]}>
+      <Box style={[surfaces.paper, styles.score]}>
         <AppText variant="hero">{`${stars} of ${results.length}`}</AppText>
-        <View style={[surfaces.wrap, styles.stars]}>
+        <Box style={[surfaces.wrap, styles.stars]}>
           {results.map((_, index) => (
             <Icon
               key={index}
@@ -32,9 +33,9 @@ export function ScoreSummary({ results }: { results: boolean[] }): ReactElement 
               color={index < stars ? artColors.orange : colors.midGrey}
             />
           ))}
-        </View>
+        </Box>
         <AppText isCentered>right on the first try</AppText>
-      </View>
+      </Box>
     </>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Icon } from '@/components/ui/icon';
 import { Key } from '@/components/ui/key';
 import { space } from '@/constants/theme';
@@ -16,7 +17,7 @@ type Props<Value> = {
 /** One of a few, with a tick on the chosen one. */
 export function Segments<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
   return (
-    <View role="group" aria-label={label} style={styles.group}>
+    <Box role="group" aria-label={label} style={styles.group}>
       {options.map((option) => (
         <Key
           key={option.label}
@@ -30,7 +31,7 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
           <AppText variant="strong">{option.label}</AppText>
         </Key>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '@/components/ui/base/box';
 import { FailureHost } from '@/components/ui/notice-host';
 import { surfaces } from '@/components/ui/surfaces';
 import { TapShield } from '@/components/ui/tap-shield';
@@ -10,13 +11,13 @@ import { useViewport } from '@/hooks/use-viewport';
 export function Stage({ isMain, children }: { isMain?: boolean; children: ReactNode }): ReactElement {
   const { width, height, scale } = useViewport();
   return (
-    <View role={isMain ? 'main' : undefined} style={styles.window}>
-      <View style={scale > 1 ? [styles.enlarged, { width, height, transform: [{ scale }] }] : surfaces.fill}>
+    <Box role={isMain ? 'main' : undefined} style={styles.window}>
+      <Box style={scale > 1 ? [styles.enlarged, { width, height, transform: [{ scale }] }] : surfaces.fill}>
         {children}
         <FailureHost />
         <TapShield scale={scale} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

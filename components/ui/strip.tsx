@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Scroller } from '@/components/ui/scroller';
+import { Box } from '@/components/ui/base/box';
+import { Scroller } from '@/components/ui/base/scroller';
 import { space } from '@/constants/theme';
 import { useScrollReset } from '@/hooks/use-scroll-reset';
 
@@ -17,7 +18,7 @@ type Props = {
 export function Strip({ label, wraps, startsOverWith, children }: Props): ReactElement {
   const row = useScrollReset(startsOverWith);
   return (
-    <View role="group" aria-label={label} style={wraps && [styles.row, styles.wrapping]}>
+    <Box role="group" aria-label={label} style={wraps && [styles.row, styles.wrapping]}>
       {wraps ? (
         children
       ) : (
@@ -25,7 +26,7 @@ export function Strip({ label, wraps, startsOverWith, children }: Props): ReactE
           {children}
         </Scroller>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Box } from '@/components/ui/base/box';
 import { Button } from '@/components/ui/button';
 import type { IconName } from '@/components/ui/icon';
 import { surfaces } from '@/components/ui/surfaces';
@@ -10,10 +11,10 @@ type Props = { label: string; icon: IconName; onMore: () => void; onDone: () => 
 /** The choice at the end of an activity: more, or done. */
 export function SummaryButtons({ label, icon, onMore, onDone }: Props): ReactElement {
   return (
-    <View style={surfaces.wrap}>
+    <Box style={surfaces.wrap}>
       <Button label="Done" icon="home" style={styles.button} onPress={onDone} />
       <Button label={label} icon={icon} tone="main" style={styles.button} onPress={onMore} />
-    </View>
+    </Box>
   );
 }
 

@@ -5,9 +5,8 @@
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Area } from '@/components/ui/base/press-area';
 import { createSignal } from '@/services/signal';
-
-type Area = { x: number; y: number; width: number; height: number };
 
 const SHIELD_MS = 400;
 const shielded = createSignal<Area | undefined>(undefined);

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
+import { Box } from '@/components/ui/base/box';
 import { Problem } from '@/components/ui/problem';
 import { surfaces } from '@/components/ui/surfaces';
 import { colors, fontSize, radius, space, target } from '@/constants/theme';
@@ -12,7 +13,7 @@ type Props = TextInputProps & { label: string; problem?: string };
 /** Nothing typed is offered to a keyboard's dictionary or a browser's autofill, which the next child would see. */
 export function TextField({ label, problem, ...props }: Props): ReactElement {
   return (
-    <View style={styles.field}>
+    <Box style={styles.field}>
       <AppText variant="strong">{label}</AppText>
       <TextInput
         allowFontScaling={false}
@@ -26,7 +27,7 @@ export function TextField({ label, problem, ...props }: Props): ReactElement {
         {...props}
       />
       <Problem text={problem} />
-    </View>
+    </Box>
   );
 }
 

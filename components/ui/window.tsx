@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { AvatarBadge } from '@/components/ui/avatar-badge';
+import { Box } from '@/components/ui/base/box';
+import { Scroller } from '@/components/ui/base/scroller';
 import { RoundButton } from '@/components/ui/button';
-import { Scroller } from '@/components/ui/scroller';
 import { surfaces } from '@/components/ui/surfaces';
 import { colors, outline, space, target } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/use-store';
@@ -36,33 +37,33 @@ export function Window({
   const student = useAppSelector(selectStudent);
   const insets = { paddingTop: top, paddingBottom: isTab ? 0 : bottom, paddingLeft: left, paddingRight: right };
   return (
-    <View style={[styles.window, insets]}>
-      <View style={styles.titleBar}>
-        <View style={styles.side}>
+    <Box style={[styles.window, insets]}>
+      <Box style={styles.titleBar}>
+        <Box style={styles.side}>
           {onBack && <RoundButton label={backLabel} icon="chevron-back" onPress={onBack} />}
-        </View>
-        <View style={styles.titles}>
+        </Box>
+        <Box style={styles.titles}>
           <AppText role="heading" variant="heading" isCentered>
             {title}
           </AppText>
           {student && (
-            <View style={styles.student}>
+            <Box style={styles.student}>
               <AvatarBadge avatar={student.avatar} size={22} />
               <AppText variant="label" isSoft isCentered>
                 {student.displayName}
               </AppText>
-            </View>
+            </Box>
           )}
-        </View>
-        <View style={styles.side}>{action}</View>
-      </View>
-      <View style={surfaces.fill}>{children}</View>
+        </Box>
+        <Box style={styles.side}>{action}</Box>
+      </Box>
+      <Box style={surfaces.fill}>{children}</Box>
       {footer && (
-        <View style={styles.footer}>
-          <View style={[surfaces.column, styles.footerContent]}>{footer}</View>
-        </View>
+        <Box style={styles.footer}>
+          <Box style={[surfaces.column, styles.footerContent]}>{footer}</Box>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

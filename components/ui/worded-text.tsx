@@ -1,7 +1,8 @@
 import { Fragment, type ComponentProps, type ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { PlainText } from '@/components/ui/base/plain-text';
 import { colors } from '@/constants/theme';
 import type { Token } from '@/grammar/wording';
 import { splitAtChange } from '@/learning/explanations';
@@ -23,11 +24,17 @@ export function WordedText({ tokens, ending, isLit = true, clashingIds, ...props
           <Fragment key={index}>
             {index > 0 && ' '}
             {clashingIds?.has(token.nodeId) ? (
-              <Text style={styles.clashing}>{token.text}</Text>
+              <PlainText isInner style={styles.clashing}>
+                {token.text}
+              </PlainText>
             ) : (
               <>
                 {kept}
-                {changed !== '' && <Text style={styles.changed}>{changed}</Text>}
+                {changed !== '' && (
+                  <PlainText isInner style={styles.changed}>
+                    {changed}
+                  </PlainText>
+                )}
               </>
             )}
           </Fragment>

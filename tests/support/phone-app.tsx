@@ -4,6 +4,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { App } from '@/app/app';
+import { startUp } from '@/app/start-up';
 import { notices } from '@/services/notices';
 import { classroom } from '@/tests/support/classroom';
 import { openDisk } from '@/tests/support/disk';
@@ -42,7 +43,7 @@ export async function launch() {
   notices.clear();
   phone.disk.close();
   phone.connection = phone.disk.connect();
-  render(<App />);
+  render(<App startup={startUp()} />);
   await wait();
 }
 

@@ -1,8 +1,8 @@
-import { hide, preventAutoHideAsync } from 'expo-splash-screen';
-import { useCallback, useEffect, useState } from 'react';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { loadFonts } from '@/services/fonts';
 import { openServices } from '@/services/services';
+import { createSignal, type Signal } from '@/services/signal';
 import { StartupError } from '@/services/startup-error';
 import { prepareSound } from '@/store/sound-actions';
 import { createStore, type AppStore } from '@/store/store';
@@ -14,32 +14,27 @@ export type Startup = { store?: AppStore; message?: string; retry?: () => void }
 const OTHER_TAB = 'The app is open in another tab or window. Close that one, and this one will start.';
 const UNKNOWN_CAUSE = 'The stored work could not be opened. In a browser, private windows may not allow storage.';
 
-void preventAutoHideAsync();
-
 async function openStore(onWait: () => void): Promise<AppStore> {
+  const services = openServices(onWait);
   // The system's fonts will do if ours fail to load.
   const fonts = loadFonts().catch(() => undefined);
-  const store = createStore(await openServices(onWait));
+  const store = createStore(await services);
   await Promise.all([store.dispatch(start()), fonts]);
   void store.dispatch(prepareSound());
   return store;
 }
 
-export function useStartup(): Startup {
-  const [state, setState] = useState<Startup & { hasFailed?: boolean }>({});
-  const open = useCallback(() => {
-    openStore(() => setState({ message: OTHER_TAB })).then(
-      (store) => setState({ store }),
+/** Called before React starts, so that the database opens meanwhile. */
+export function startUp(): Signal<Startup> {
+  const startup = createSignal<Startup>({});
+  function open(): void {
+    openStore(() => startup.set({ message: OTHER_TAB })).then(
+      (store) => startup.set({ store }),
       (error: unknown) =>
-        setState({ message: error instanceof StartupError ? error.message : UNKNOWN_CAUSE, hasFailed: true }),
+        startup.set({ message: error instanceof StartupError ? error.message : UNKNOWN_CAUSE, retry: open }),
     );
-  }, []);
-  useEffect(open, [open]);
-
-  const hasContent = state.store !== undefined || state.message !== undefined;
-  useEffect(() => {
-    if (hasContent) hide();
-  }, [hasContent]);
-
-  return { ...state, retry: state.hasFailed ? open : undefined };
+  }
+  void preventAutoHideAsync();
+  open();
+  return startup;
 }

@@ -1,10 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import type { ScrollViewProps } from 'react-native';
 
-export type LongListHandle = { scrollToOffset(to: { offset: number; animated: boolean }): void };
+import { noteActivity } from '@/services/activity';
 
-export type LongListProps<Item> = Pick<ScrollViewProps, 'contentContainerStyle' | 'horizontal' | 'onScroll'> & {
+export type LongListHandle = { scrollSideways(distance: number): void };
+
+export type LongListProps<Item> = Pick<ScrollViewProps, 'contentContainerStyle' | 'horizontal'> & {
   data: Item[];
   renderItem: (row: { item: Item; index: number }) => ReactElement;
   keyExtractor?: (item: Item) => string;
@@ -16,12 +18,22 @@ export type LongListProps<Item> = Pick<ScrollViewProps, 'contentContainerStyle' 
 
 /** A list that draws only what is in view. What is added at its start shows, and does not push it along. */
 export function LongList<Item>({ screenful: _, ref, ...props }: LongListProps<Item>): ReactElement {
+  const list = useRef<FlashListRef<Item>>(null);
+  const scrolled = useRef(0);
+  useImperativeHandle(ref, () => ({
+    scrollSideways: (distance) =>
+      list.current?.scrollToOffset({ offset: Math.max(0, scrolled.current + distance), animated: true }),
+  }));
   return (
     <FlashList
       {...props}
-      ref={ref as Ref<FlashListRef<Item>>}
+      ref={list}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReachedThreshold={1}
+      onScroll={({ nativeEvent }) => {
+        scrolled.current = nativeEvent.contentOffset.x;
+        noteActivity();
+      }}
       showsHorizontalScrollIndicator={false}
     />
   );

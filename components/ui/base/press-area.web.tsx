@@ -1,0 +1,49 @@
+import { startTransition, useState, type MouseEvent, type PointerEvent, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { domStyle } from '@/components/ui/base/dom-style';
+import type { PressAreaProps } from '@/components/ui/base/press-area';
+
+export function PressArea(props: PressAreaProps): ReactElement {
+  const { label, role, disabled, isSelected, style, children, onTouch, onPress } = props;
+  const [pressed, setPressed] = useState(false);
+
+  function land({ button }: PointerEvent): void {
+    if (button !== 0) return;
+    setPressed(!disabled);
+    onTouch?.();
+  }
+
+  // A click usually follows, and one render then serves both.
+  const lift = (): void => startTransition(() => setPressed(false));
+
+  function click(event: MouseEvent): void {
+    // React would pass a dialog's click on to a control around the place where the dialog was written.
+    event.stopPropagation();
+    setPressed(false);
+    onPress(event.currentTarget.getBoundingClientRect());
+  }
+
+  return (
+    <button
+      aria-label={label}
+      aria-pressed={role === 'tab' ? undefined : isSelected}
+      aria-selected={role === 'tab' ? isSelected : undefined}
+      disabled={disabled}
+      role={role}
+      type="button"
+      onClick={click}
+      onPointerCancel={lift}
+      onPointerDown={land}
+      onPointerLeave={lift}
+      onPointerUp={lift}
+      {...domStyle('box', [!disabled && styles.live, typeof style === 'function' ? style({ pressed }) : style])}
+    >
+      {typeof children === 'function' ? children({ pressed }) : children}
+    </button>
+  );
+}
+
+const styles = StyleSheet.create({
+  live: { cursor: 'pointer' },
+});
