@@ -46,14 +46,14 @@ export const PARTS_OF_SPEECH: Record<Category, PartOfSpeech> = {
   preposition: {
     withArticle: 'a preposition',
     plural: 'Prepositions',
-    question: 'Where? When?',
+    question: 'In, on, with…?',
     job: 'links a noun to another word',
-    prompt: 'Where or when? Pick a preposition.',
+    prompt: 'In, on, with? Pick a preposition.',
   },
   adverb: {
     withArticle: 'an adverb',
     plural: 'Adverbs',
-    question: 'How?',
+    question: 'How? When?',
     job: 'tells how, when or where',
     prompt: 'How, when or where? Pick an adverb.',
   },

@@ -54,6 +54,7 @@ export function useAdultGate(): AdultGate {
     run(async (pin) => ({
       step: { name: (await pin.isReadable()) ? 'pin' : 'unreadable' },
       lockedMs: await pin.lockedMs(),
+      problem: undefined,
     }));
   }, [run]);
   useEffect(refresh, [refresh]);

@@ -61,6 +61,17 @@ test('only the changed letters light up', () => {
   ]);
 });
 
+test('a word that changes inside lights up whole', () => {
+  expect(tokensOf('N:mouse+pl', 'V:run', 'past').map(splitAtChange)).toEqual([
+    ['', 'Mice'],
+    ['', 'ran'],
+  ]);
+  expect(tokensOf('N:child+pl', 'V:cry', 'past').map(splitAtChange)).toEqual([
+    ['Child', 'ren'],
+    ['cr', 'ied'],
+  ]);
+});
+
 test('each word of a sentence is explained, and helping verbs as such', () => {
   const words = taggedWords(readNotation('future+ing (S (NP Det:a N:dog) (VP V:run))'));
   expect(words.map((_, index) => explainWord(words, index))).toEqual([

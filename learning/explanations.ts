@@ -17,7 +17,9 @@ export function splitAtChange(token: Token): [kept: string, changed: string] {
   const form = plain(token);
   let shared = 0;
   while (shared < form.length && form[shared] === lemma[shared]) shared++;
-  return [text.slice(0, shared), text.slice(shared)];
+  // The "aw" of "saw" is no ending: that word changes whole.
+  const isEnding = shared === lemma.length || /(s|ed|ing)$/.test(form.slice(shared));
+  return isEnding ? [text.slice(0, shared), text.slice(shared)] : ['', text];
 }
 
 function doer({ cause }: Token): string {

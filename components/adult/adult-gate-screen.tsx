@@ -78,6 +78,10 @@ function RecoveryForm({ gate }: { gate: AdultGate }): ReactElement {
         value={code}
       />
       <Button label="Continue" tone="main" onPress={submit} />
+      <Button label="Try the PIN again" icon="lock-closed" onPress={gate.refresh} />
+      <AppText variant="small" isSoft>
+        Without the PIN or the code, the only way in is to clear the app’s data, which deletes every student’s work.
+      </AppText>
     </>
   );
 }
@@ -86,7 +90,7 @@ function RecoveryForm({ gate }: { gate: AdultGate }): ReactElement {
 function RecoveredPin({ onChosen }: { onChosen: (pin: string) => void }): ReactElement {
   const navigation = useAppNavigation();
   useAdultLock(useCallback(() => navigation.goBack(), [navigation]));
-  return <NewPinForm onChosen={onChosen} />;
+  return <NewPinForm isChange onChosen={onChosen} />;
 }
 
 const styles = StyleSheet.create({

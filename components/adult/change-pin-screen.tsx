@@ -11,7 +11,7 @@ export function ChangePinScreen(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Page title="Change PIN" onBack={navigation.goBack}>
-      <NewPinForm onChosen={(pin) => dispatch(changePin(pin, navigation.goBack))} />
+      <NewPinForm isChange onChosen={(pin) => dispatch(changePin(pin, navigation.goBack))} />
     </Page>
   );
 }

@@ -3,7 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { PinPad } from '@/components/adult/pin-pad';
 import { PIN_LENGTH } from '@/services/pin/adult-pin';
 
-export function NewPinForm({ onChosen }: { onChosen: (pin: string) => void }): ReactElement {
+type Props = { isChange?: boolean; onChosen: (pin: string) => void };
+
+export function NewPinForm({ isChange, onChosen }: Props): ReactElement {
   const [first, setFirst] = useState<string>();
   const [problem, setProblem] = useState<string>();
 
@@ -13,6 +15,7 @@ export function NewPinForm({ onChosen }: { onChosen: (pin: string) => void }): R
     if (pin === first) onChosen(pin);
   }
 
-  const prompt = first === undefined ? `Choose a ${PIN_LENGTH}-digit adult PIN` : 'Enter the same PIN again';
+  const request = isChange ? `Choose a new ${PIN_LENGTH}-digit PIN` : `Choose a ${PIN_LENGTH}-digit adult PIN`;
+  const prompt = first === undefined ? request : 'Enter the same PIN again';
   return <PinPad prompt={prompt} problem={problem} onComplete={take} />;
 }

@@ -48,7 +48,7 @@ export function WordChip({ word, isLast, tag, result, isSelected, zoom, onPress 
       </AppText>
       <Box style={[styles.tag, { height: 20 * TEXT_SCALE * tagZoom }]}>
         {shownTag ? (
-          <CategoryLabel category={shownTag} zoom={tagZoom} />
+          <CategoryLabel category={shownTag} zoom={tagZoom} isStruck={result === 'wrong'} />
         ) : (
           <AppText variant="label" isSoft>
             ?

@@ -51,7 +51,7 @@ export function TreeCanvas({
   // A near guess gives the right zoom, and the tree is then drawn only once.
   const [view, { ref: frame, onLayout }] = useSize({ width, height: height * USUAL_SHARE });
   const layout = layOutTree(sentence, { hasPictures, isEditable: true });
-  const { zoom, toggle } = useTreeZoom(layout, view);
+  const { zoom, toggle } = useTreeZoom(layout, view, 'edit');
 
   function nodeUnder({ x, y }: Point): TreeNode | undefined {
     const visible = frame.current?.getBoundingClientRect();

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { AvatarBadge } from '@/components/ui/avatar-badge';
 import { Row } from '@/components/ui/row';
-import { target } from '@/constants/theme';
+import { colors, target } from '@/constants/theme';
 import type { ListedSentence } from '@/types/sentence';
 
 type Props = { sentence: ListedSentence; hiddenNote: string; trailing?: ReactNode; onPress?: () => void };
@@ -18,6 +18,7 @@ export function GalleryRow({ sentence, hiddenNote, ...props }: Props): ReactElem
       leading={<AvatarBadge avatar={sentence.authorAvatar} size={target.adult} />}
       title={sentence.text}
       isSentence
+      fill={sentence.hidden ? colors.grey : undefined}
       detail={sentence.hidden ? `${byline(sentence)} · ${hiddenNote}` : byline(sentence)}
       {...props}
     />

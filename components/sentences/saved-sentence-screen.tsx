@@ -1,10 +1,10 @@
 import { useCallback, useState, type ReactElement } from 'react';
 
+import { ConfirmDeletion } from '@/components/sentences/confirm-deletion';
 import { GalleryShare } from '@/components/sentences/gallery-share';
 import { SentencePanel } from '@/components/sentences/sentence-panel';
 import { ShareButtons } from '@/components/sentences/share-buttons';
 import { Button, RoundButton } from '@/components/ui/button';
-import { ConfirmDialog } from '@/components/ui/dialog';
 import { Page } from '@/components/ui/window';
 import { useAppNavigation, type ScreenProps } from '@/hooks/use-app-navigation';
 import { useOpenCreate } from '@/hooks/use-open-create';
@@ -28,11 +28,6 @@ export function SavedSentenceScreen({ route }: ScreenProps<'SavedSentence'>): Re
   );
   const sentence = stored ?? route.params.sentence;
 
-  function leave(): void {
-    setIsDeleting(false);
-    navigation.goBack();
-  }
-
   return (
     <Page
       title="My sentence"
@@ -44,11 +39,10 @@ export function SavedSentenceScreen({ route }: ScreenProps<'SavedSentence'>): Re
       <GalleryShare sentence={sentence} onShare={() => dispatch(setShared(id, true, reload))} />
       <ShareButtons sentence={sentence} />
       {isDeleting && (
-        <ConfirmDialog
+        <ConfirmDeletion
           title="Delete this sentence?"
           message={`“${sentence.text}” will be gone for good.`}
-          action="Delete it"
-          onConfirm={() => dispatch(deleteSaved(id, leave))}
+          deletion={(onDeleted) => deleteSaved(id, onDeleted)}
           onClose={() => setIsDeleting(false)}
         />
       )}

@@ -25,9 +25,10 @@ export function TreePanel({ sentence, hasPictures, grows, columnWidth = measure.
   const viewport = useViewport();
   const layout = layOutTree(sentence, { hasPictures, isEditable: false });
   const width = Math.min(viewport.width, columnWidth) - 2 * (space.lg + outline.thick);
-  const { zoom, toggle } = useTreeZoom(layout, { width, height: Math.max(layout.height, HEIGHT_TO_GROW_TO) });
+  const room = { width, height: Math.max(layout.height, HEIGHT_TO_GROW_TO) };
+  const { zoom, toggle } = useTreeZoom(layout, room, 'read');
   return (
-    <Box style={[surfaces.paper, styles.panel, zoom < 1 && styles.belowToggle]}>
+    <Box style={[surfaces.paper, styles.panel, toggle && styles.belowToggle]}>
       <Scroller horizontal persistentScrollbar contentContainerStyle={styles.content}>
         <TreeDrawing layout={layout} zoom={zoom} grows={grows} />
       </Scroller>
@@ -38,7 +39,7 @@ export function TreePanel({ sentence, hasPictures, grows, columnWidth = measure.
 
 const styles = StyleSheet.create({
   panel: { overflow: 'hidden' },
-  belowToggle: { paddingTop: target.child },
+  belowToggle: { paddingTop: target.child - space.lg },
   content: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.xs },
   corner: { left: space.xs, position: 'absolute', top: space.xs },
 });

@@ -1,26 +1,37 @@
 import { useState, type ReactElement } from 'react';
 
 import type { TreeLayout } from '@/components/tree/tree-layout';
+import { TEXT_SCALE } from '@/components/ui/app-text';
 import { RoundButton } from '@/components/ui/button';
 
-const ZOOM_STEPS = [1.5, 1.35, 1.2];
-const WORTH_FITTING = 0.85;
+const GROWTH_STEPS = [1.5, 1.35, 1.2];
+/** Steps, so that most edits leave the zoom alone. A reader who has asked for large text gets none of them. */
+const SHRINK_STEPS = [0.9, 0.8].filter((step) => step >= 0.8 * TEXT_SCALE);
+const LEAST_READABLE = 0.5 * TEXT_SCALE;
 
 type Room = { width: number; height: number };
+type TreeZoom = { zoom: number; toggle: ReactElement | null };
 
-/** A small tree grows into its room. One that overflows scrolls, and gets a button that shows it whole. */
-export function useTreeZoom(layout: TreeLayout, room: Room): { zoom: number; toggle: ReactElement | null } {
-  const [isWhole, setIsWhole] = useState(false);
-  const fit = Math.min(room.width / layout.width, room.height / layout.height);
-  const overflows = room.width / layout.width < WORTH_FITTING;
-  if (!overflows) return { zoom: ZOOM_STEPS.find((step) => step <= fit) ?? 1, toggle: null };
+/**
+ * A tree grows or shrinks a little to suit its room. A wider one gets a button that chooses between scrolling and
+ * seeing it whole, and opens whole if it is only to be read and can be read at that size.
+ */
+export function useTreeZoom(layout: TreeLayout, room: Room, purpose: 'edit' | 'read'): TreeZoom {
+  const [choice, setChoice] = useState<boolean>();
+  const across = room.width / layout.width;
+  const fit = Math.min(across, room.height / layout.height);
+  const zoom =
+    across >= 1 ? (GROWTH_STEPS.find((step) => step <= fit) ?? 1) : SHRINK_STEPS.find((step) => step <= across);
+  if (zoom !== undefined) return { zoom, toggle: null };
+
+  const isWhole = choice ?? (purpose === 'read' && fit >= LEAST_READABLE);
   return {
     zoom: isWhole ? fit : 1,
     toggle: (
       <RoundButton
         label={isWhole ? 'Zoom in' : 'See the whole tree'}
         icon={isWhole ? 'expand' : 'contract'}
-        onPress={() => setIsWhole(!isWhole)}
+        onPress={() => setChoice(!isWhole)}
       />
     ),
   };

@@ -8,11 +8,13 @@ import type { Category } from '@/grammar/entries';
 
 export const LABEL_SHAPE_SIZE = 18;
 
-export function CategoryLabel({ category, zoom = 1 }: { category: Category; zoom?: number }): ReactElement {
+type Props = { category: Category; zoom?: number; isStruck?: boolean };
+
+export function CategoryLabel({ category, zoom = 1, isStruck }: Props): ReactElement {
   return (
     <Box style={styles.label}>
       <CategoryShape category={category} size={LABEL_SHAPE_SIZE * zoom} />
-      <AppText variant="label" zoom={zoom} style={styles.name}>
+      <AppText variant="label" zoom={zoom} style={[styles.name, isStruck && styles.struck]}>
         {category}
       </AppText>
     </Box>
@@ -22,4 +24,5 @@ export function CategoryLabel({ category, zoom = 1 }: { category: Category; zoom
 const styles = StyleSheet.create({
   label: { alignItems: 'center', flexDirection: 'row', gap: 2 },
   name: { flexShrink: 0 },
+  struck: { textDecorationLine: 'line-through' },
 });

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Box } from '@/components/ui/base/box';
 import { Button, RoundButton } from '@/components/ui/button';
 import { surfaces } from '@/components/ui/surfaces';
-import { colors, measure, space } from '@/constants/theme';
+import { colors, measure, space, target } from '@/constants/theme';
 import { failure, notices } from '@/services/notices';
 import { createSignal } from '@/services/signal';
 import { Toast } from '@/services/toast';
@@ -54,6 +54,8 @@ export function FailureHost(): ReactElement | null {
   );
 }
 
+const BELOW_TITLE_BAR = target.child + space.xl;
+
 // `success` is the library's default type.
 const TOASTS: ToastConfig = { success: ({ isVisible, text1 }) => isVisible && <Notice text={text1} /> };
 
@@ -65,7 +67,7 @@ export function ToastHost(): ReactElement | null {
     const timer = setTimeout(setIsMounted, 100, true);
     return () => clearTimeout(timer);
   }, []);
-  return isMounted ? <Toast config={TOASTS} swipeable={false} topOffset={top + space.sm} /> : null;
+  return isMounted ? <Toast config={TOASTS} swipeable={false} topOffset={top + BELOW_TITLE_BAR} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -25,5 +25,5 @@ export function ResultMark({ result }: { result: Result }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  mark: { borderRadius: radius.round, height: 24, position: 'absolute', right: -6, top: -13, width: 24 },
+  mark: { borderRadius: radius.round, height: 24, position: 'absolute', right: -8, top: -15, width: 24 },
 });

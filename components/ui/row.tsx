@@ -16,10 +16,12 @@ type RowProps = {
   detail?: string;
   trailing?: ReactNode;
   isSelected?: boolean;
+  fill?: string;
   onPress?: () => void;
 };
 
-export function Row({ leading, title, isSentence, detail, trailing, isSelected, onPress }: RowProps): ReactElement {
+export function Row(props: RowProps): ReactElement {
+  const { leading, title, isSentence, detail, trailing, isSelected, fill, onPress } = props;
   const content = (
     <>
       {leading}
@@ -34,11 +36,18 @@ export function Row({ leading, title, isSentence, detail, trailing, isSelected, 
       {trailing ?? (onPress && <Icon name="chevron-forward" />)}
     </>
   );
-  if (!onPress) return <Box style={[surfaces.outlined, styles.row, styles.plain]}>{content}</Box>;
+  if (!onPress) {
+    return (
+      <Box style={[surfaces.outlined, styles.row, styles.plain, fill !== undefined && { backgroundColor: fill }]}>
+        {content}
+      </Box>
+    );
+  }
   return (
     <Key
       label={detail ? `${title} ${detail}` : title}
       corner="chip"
+      fill={fill}
       isSelected={isSelected}
       style={styles.row}
       onPress={onPress}

@@ -32,7 +32,7 @@ export function TextField({ label, problem, ...props }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: space.xs },
+  field: { gap: space.sm },
   input: {
     backgroundColor: colors.paper,
     borderRadius: radius.chip,

@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { PIN } from '@/e2e/support/adult';
 import { chips, solveSentence, tagKey } from '@/e2e/support/challenge';
-import { button, dialog, group, sentenceRows, tap } from '@/e2e/support/controls';
+import { button, dialog, group, openTab, sentenceRows, tap } from '@/e2e/support/controls';
 import { drawerWord, expectSentence, findWords, openThemeOf } from '@/e2e/support/create';
 import { startAs } from '@/e2e/support/seed';
 import { expect, test } from '@/e2e/support/test';
@@ -38,6 +38,7 @@ test('the keyboard alone goes from PIN set-up to a saved sentence and a checked 
   await typeInto(page, 'PIN', PIN + PIN);
   await press(button(page, 'Adult'));
   await typeInto(page, 'PIN', PIN);
+  await expect(page.getByText(/^\w{4}-\w{4}-\w{4}$/)).toBeInViewport();
   await press(button(page, 'Add student'));
   await typeInto(page, 'Name', 'Sam\n');
   await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -47,6 +48,7 @@ test('the keyboard alone goes from PIN set-up to a saved sentence and a checked 
   await press(button(page, 'Create'));
   await press(drawerWord(page, 'the'));
   await expect(group(page, 'Themes')).toBeVisible();
+  await expect(group(page, 'Words').getByRole('button').first()).toBeFocused();
   await press(button(page, 'Search'));
   await typeInto(page, 'Word', 'dog\n');
   await press(drawerWord(page, 'run'), 'Space');
@@ -68,6 +70,19 @@ test('the keyboard alone goes from PIN set-up to a saved sentence and a checked 
   }
   await press(button(page, 'Check'));
   await expect(button(page, /, correct$/)).toHaveCount(3);
+});
+
+test('Tab never reaches a covered screen or tab', async ({ page }) => {
+  await startAs(page, { name: 'Sam' });
+  await openTab(page, 'Levels');
+  await tap(page, /^Level 2: /);
+  const reached = new Set<string | null>();
+  for (let tabs = 0; tabs < 12; tabs++) {
+    await page.keyboard.press('Tab');
+    reached.add(await page.evaluate(() => document.activeElement!.ariaLabel));
+  }
+  expect([...reached]).toContain('Back');
+  expect([...reached].filter((label) => /^(Create|Home|Level 1: )/.test(label ?? ''))).toEqual([]);
 });
 
 /** A list draws only what is near the screen, so each entry is awaited before Tab moves to it. */

@@ -5,9 +5,15 @@ import { button, tap, text } from '@/e2e/support/controls';
 import { seedClass } from '@/e2e/support/seed';
 import { expect, test } from '@/e2e/support/test';
 
+const CODE = /^\w{4}-\w{4}-\w{4}$/;
+
 async function noteRecoveryCode(page: Page): Promise<string> {
   await openAdultArea(page);
-  const code = await text(page, /^\w{4}-\w{4}-\w{4}$/).innerText();
+  await expect(button(page, 'Add student')).toBeVisible();
+  await expect(text(page, CODE)).toHaveCount(0);
+  await tap(page, 'Show the recovery code');
+  const code = await text(page, CODE).innerText();
+  await tap(page, 'Close');
   await leaveAdultArea(page);
   return code;
 }
@@ -51,6 +57,12 @@ test('the recovery code resets a forgotten PIN, and a wrong one uses up a try', 
   await enterCode(page, code.toLowerCase().replaceAll('-', ' '));
   await enterPin(page, '2580' + '2580');
   await expectOnlyPin(page, '2580');
+});
+
+test('the recovery screen leads back to the PIN pad', async ({ page }) => {
+  await tap(page, 'Adult', 'Forgot the PIN?', 'Try the PIN again');
+  await enterPin(page, PIN);
+  await expect(button(page, 'Add student')).toBeVisible();
 });
 
 test('an unreadable PIN offers Retry or the recovery code, and never open set-up', async ({ page }) => {

@@ -43,6 +43,8 @@ export async function buildLongestSentence(page: Page): Promise<void> {
     await treeNode(page, /^noun: /)
       .nth(index)
       .click();
+    // The drawer turns to the noun phrase a moment after the tree is painted.
+    await button(group(page, 'Slot menu'), 'pronoun').waitFor();
     await tap(page, 'Add prepositional phrase');
     await findWords(page, 'near', 'the');
     for (const adjective of ['big', 'old']) {

@@ -59,7 +59,7 @@ describe('Save refuses', () => {
     ['past (S (NP Pron:I) (VP V:sit (PP P:among (NP Det:a N:tree))))', '“among” needs more than one thing.'],
     ['past (S (NP Pron:I) (VP V:sit (PP P:between (NP Pron:he))))', '“between” needs more than one thing.'],
     ['past (S (NP Pron:I) (VP V:run Adv:tomorrow))', '“tomorrow” does not fit the past tense.'],
-    ['past (S (NP Pron:I) (VP V:run (PP P: (NP Det:the N:tree))))', 'Where or when? Pick a preposition.'],
+    ['past (S (NP Pron:I) (VP V:run (PP P: (NP Det:the N:tree))))', 'In, on, with? Pick a preposition.'],
     ['past (S (NP Pron:I) (VP V:eat (NP Det:the N:)))', 'Who or what? Pick a noun.'],
     ['present (S (NP Det:the Adj:brown N:boy) (VP V:run))', 'We save color words for animals and things.'],
     ['present (S (NP Det:the Adj:yellow N:face) (VP V:smile))', 'We save color words for animals and things.'],

@@ -4,6 +4,14 @@ import { StyleSheet } from 'react-native';
 import { domStyle } from '@/components/ui/base/dom-style';
 import type { PressAreaProps } from '@/components/ui/base/press-area';
 
+/** When the key that holds the keyboard's focus goes, the first key of its group takes over. */
+function passFocusOn(key: HTMLButtonElement): () => void {
+  return () => {
+    const group = document.activeElement === key && key.matches(':focus-visible') && key.closest('[role="group"]');
+    if (group) queueMicrotask(() => group.querySelector<HTMLElement>('button:enabled')?.focus());
+  };
+}
+
 export function PressArea(props: PressAreaProps): ReactElement {
   const { label, role, disabled, isSelected, style, children, onTouch, onPress } = props;
   const [pressed, setPressed] = useState(false);
@@ -26,6 +34,7 @@ export function PressArea(props: PressAreaProps): ReactElement {
 
   return (
     <button
+      ref={passFocusOn}
       aria-label={label}
       aria-pressed={role === 'tab' ? undefined : isSelected}
       aria-selected={role === 'tab' ? isSelected : undefined}
