@@ -1,4 +1,4 @@
-import type { Adjective, AdjectiveOrder, Noun } from '@/grammar/entries';
+import type { Adjective, AdjectiveOrder, Noun, Verb } from '@/grammar/entries';
 import type { Draft, Role } from '@/grammar/generator/draft';
 import { deedsOf, isIn } from '@/grammar/generator/sense';
 import { levelWeight, typicality } from '@/grammar/generator/word-choice';
@@ -10,7 +10,6 @@ const SECOND_ADJECTIVE_SHARE = 0.5;
 /** A trait that explains the deed makes the liveliest sentence. */
 const MOTIVE_WEIGHT = 5;
 const LOOKS: AdjectiveOrder[] = ['size', 'color'];
-const SCENERY = ['PATH', 'WATER', 'HEIGHT', 'OUTDOORS'];
 
 /** Far narrower than the order of adjectives allows: these pairs cannot contradict, and need no comma. */
 const MAY_FOLLOW: Partial<Record<AdjectiveOrder, string[]>> = {
@@ -29,32 +28,44 @@ function mayFollow(first: Adjective, second: Adjective): boolean {
 
 /** An adjective must explain the deed, or tell apart something that is seen, chosen or made. */
 function hasAPoint(adjective: Adjective, noun: Noun, role: Role, draft: Draft): boolean {
-  if (role === 'subject') return suitsSubject(adjective, noun, draft);
+  // A plan needs no portrait of its maker: "The sleepy boy will rest".
+  if (role === 'subject') return draft.plan.tense !== 'future' && suitsSubject(adjective, noun, draft);
   if (role === 'object') return suitsObject(adjective, noun, draft);
-  // After a preposition only scenery is worth describing: "hiked up the steep hill", but not "at the wooden door".
-  const isScenery = SCENERY.some((name) => isA(noun, name));
-  return role.on === 'verb' && isScenery && !deedsOf(adjective) && ['condition', 'size'].includes(adjective.order);
+  // "Hiked up the steep hill", but not "knocked at the wooden door" or "wiped it with a dirty towel".
+  return role.on === 'verb' && !draft.use.objects && invitesDeed(adjective, draft.verb);
 }
 
 function suitsSubject(adjective: Adjective, noun: Noun, { verb, use }: Draft): boolean {
   const deeds = deedsOf(adjective);
   // A state explains what is done to its owner (washed the muddy dog), not what the owner does.
   if (deeds) return isA(noun, 'LIVING') && adjective.order === 'opinion' && deeds.includes(verb.lemma);
-  if (isA(noun, 'HUMAN')) return ['little', 'young'].includes(adjective.lemma) && !isIn('involuntary', verb);
+  if (isA(noun, 'HUMAN')) {
+    const suitsTheYoung = isIn('plain', verb) || !use.subjects.includes('PERSON');
+    return ['little', 'young'].includes(adjective.lemma) && suitsTheYoung && !isIn('involuntary', verb);
+  }
   if (isA(noun, 'LIVING')) return LOOKS.includes(adjective.order) || adjective.order === 'age';
   if (noun.kind === 'mass' || use.objects) return false;
   return isA(noun, 'PLANT') ? LOOKS.includes(adjective.order) : adjective.order === 'color';
 }
 
 function suitsObject(adjective: Adjective, noun: Noun, { verb, plan }: Draft): boolean {
-  const deeds = deedsOf(adjective);
   if (isA(noun, 'HUMAN')) return false;
-  // A trait explains its owner's deed, not somebody else's: "pulled the strong rope".
-  if (deeds) return deeds.includes(verb.lemma) && (adjective.order !== 'opinion' || adjective.lemma === 'extra');
+  // Only what is still to be made or bought is described ahead: "will knit a red hat", not "will brush the soft kitten".
+  if (plan.tense === 'future' && (!isIn('bringsNew', verb) || noun.kind === 'mass')) return false;
+  if (deedsOf(adjective)) return invitesDeed(adjective, verb);
+  // "The" leaves a mass noun nothing to be told apart from: "munched the green grass".
+  if (noun.kind === 'mass') return false;
   // One ornament is enough: "grabbed the tan coat quickly".
   if (plan.wants.has('adverb')) return false;
-  if (isIn('appraising', verb)) return true;
+  // Size is no reason for liking: "loved the small pond".
+  if (isIn('appraising', verb)) return adjective.order !== 'size' || !isIn('attitude', verb);
   return isIn('showy', verb) && ['color', 'material'].includes(adjective.order);
+}
+
+/** A trait explains its owner's deed, not somebody else's: "pulled the strong rope". */
+function invitesDeed(adjective: Adjective, verb: Verb): boolean {
+  const isTrait = adjective.order === 'opinion' && adjective.lemma !== 'extra';
+  return !isTrait && (deedsOf(adjective)?.includes(verb.lemma) ?? false);
 }
 
 /** One or two adjectives that suit the noun, in order; none where the lexicon has none for it. */

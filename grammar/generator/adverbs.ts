@@ -10,7 +10,7 @@ export type Surroundings = { hasObject: boolean; preposition?: string; isSubject
 /** The verb forms that each adverb sounds natural with, which are fewer than Save allows. */
 const NATURAL_FORMS: [Selection, string[]][] = [
   [['yesterday'], ['past']],
-  [['recently', 'SUDDEN', 'accidentally'], ['past']],
+  [['recently', 'SUDDEN', 'accidentally', 'twice', 'immediately'], ['past']],
   [
     ['tomorrow', 'tonight', 'soon', 'later'],
     ['future', 'future+ing'],
@@ -23,9 +23,9 @@ const NATURAL_FORMS: [Selection, string[]][] = [
     ['quickly', 'briefly', 'gradually', 'thoroughly', 'clearly'],
     ['present', 'past'],
   ],
-  [['HOW_OFTEN'], ['present']],
+  [['HOW_OFTEN', 'daily', 'weekly', 'regularly'], ['present']],
   [
-    ['early', 'late', 'immediately', 'easily', 'completely', 'correctly', 'well'],
+    ['early', 'late', 'easily', 'completely', 'correctly', 'well'],
     ['present', 'past', 'future'],
   ],
   [
@@ -34,7 +34,9 @@ const NATURAL_FORMS: [Selection, string[]][] = [
   ],
 ];
 const HABIT = ['HOW_OFTEN', '-again'];
-const VAGUE_TIME = ['soon', 'later'];
+/** Their classes hold them, but they suit too few verbs: "will rake the lawn tonight". */
+const ONLY_BY_NAME = ['again', 'tonight'];
+const VAGUE_TIME = ['soon', 'later', 'again'];
 const TELL_WHEN = ['before', 'during', 'after', 'until'];
 const TIME = ['WHEN', 'HOW_OFTEN', 'early', 'late'];
 
@@ -51,7 +53,7 @@ function fits(
   if (forms && !forms.includes(form)) return false;
   // Nobody eats one apple often, and "often" is stiff after a phrase.
   if ((hasObject || hasPhrase) && selects(HABIT, adverb)) return false;
-  if (adverb.lemma === 'again' && (hasPhrase || !use.adverbs?.includes('again'))) return false;
+  if (selects(ONLY_BY_NAME, adverb) && !use.adverbs?.includes(adverb.lemma)) return false;
   if (hasPhrase && selects(VAGUE_TIME, adverb)) return false;
   // Only an outing or a project is worth both a place and a date, unlike "went into the kitchen yesterday".
   if (hasPhrase && !isIn('scheduled', verb)) return false;

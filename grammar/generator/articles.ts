@@ -8,6 +8,8 @@ import { pick } from '@/grammar/random';
 import { isA, selects } from '@/grammar/selection';
 
 export type NounForm = { article?: 'a' | 'the'; number: GrammaticalNumber };
+/** The subject's number, and whether an adjective gives an opinion of the noun. */
+type Setting = { doers: GrammaticalNumber; isJudged: boolean };
 
 const A: NounForm = { article: 'a', number: 'sg' };
 const THE: NounForm = { article: 'the', number: 'sg' };
@@ -34,18 +36,22 @@ const ONE_EACH = [
   'DRINK',
   '-ball',
 ];
+/** "A picture of a castle", but "a map of the town". */
+const DEPICTED = ['LIVING', 'VEHICLE', 'FLOWER', 'castle', 'lighthouse'];
 /** After a preposition, anything else is part of the scene and so already known: "in the kitchen". */
 const NEW_TO_THE_SCENE = [
-  'LIVING',
+  'ANIMAL',
   'HANDHELD',
   'TREE',
   'FLOWER',
   'VEHICLE',
-  'DWELLING',
   'log',
   'bush',
   'puddle',
   'branch',
+  '-GADGET',
+  '-recipe',
+  '-hoop',
 ];
 
 /** Names need no article, nor does "Mom" once a sentence has room to lose one, nor "in bed". */
@@ -65,15 +71,17 @@ function subjectForms(noun: Noun, { level, use, plan }: Draft): NounForm[] {
   return mayBeNew ? [THE, THE, THE, A, THE_MANY, THE_MANY] : [THE, THE, THE_MANY];
 }
 
-function objectForms(noun: Noun, { verb, plan }: Draft, doers: GrammaticalNumber): NounForm[] {
+function objectForms(noun: Noun, { verb, plan }: Draft, { doers, isJudged }: Setting): NounForm[] {
   if (isIn('inBulk', verb)) return [MANY];
   if (doers === 'pl' && isIn('oneAtATime', verb)) return [THE_MANY];
   if (isIn('attitude', verb))
     return plan.tense !== 'future' && selects(['SEVERAL', 'FRUIT', 'ANIMAL'], noun) ? [THE, MANY] : [THE];
-  const isNew = isIn('bringsNew', verb);
-  if (doers === 'pl' && selects(ONE_EACH, noun)) return isNew ? [MANY] : [THE_MANY];
+  // An opinion is news: "hummed a great song".
+  const isNew = isIn('bringsNew', verb) || (isJudged && isIn('takesEither', verb));
+  const isBatch = isIn('inBatches', verb) && isA(noun, 'SEVERAL');
+  if (isBatch || (doers === 'pl' && selects(ONE_EACH, noun))) return isNew ? [MANY] : [THE_MANY];
   if (selects(UNKNOWN, noun)) return [A];
-  const one = isNew ? [A, A] : isIn('takesKnown', verb) || isA(noun, 'HUMAN') ? [THE, THE] : [THE, A];
+  const one = isNew ? [A, A] : isIn('takesEither', verb) && !isA(noun, 'HUMAN') ? [THE, A] : [THE, THE];
   return isA(noun, 'SEVERAL') && !isIn('oneAtATime', verb) ? [...one, isNew ? MANY : THE_MANY] : one;
 }
 
@@ -88,14 +96,13 @@ function formsAfter(
   const isTopic = after === 'about' || verb.lemma === 'believe';
   if (isTopic && selects(['LIVING', 'planet', 'volcano'], noun)) return [MANY];
   if (after === 'of' && selects(['SEVERAL', '-FLOWER'], noun)) return [MANY];
-  if (selects(UNKNOWN, noun) || (on === 'verb' && isIn('bringsNew', verb) && !use.objects)) return [A];
+  if (selects(UNKNOWN, noun) || (after === 'for' && isIn('bringsNew', verb) && !use.objects)) return [A];
+  if (on === 'noun') return after === 'of' && selects(DEPICTED, noun) ? [A] : [THE];
   if (!selects(NEW_TO_THE_SCENE, noun)) return [THE];
-  if (on === 'noun') return after === 'of' ? [A] : [THE];
   return after === 'with' && !isA(noun, 'LIVING') ? [A] : [THE, THE, A];
 }
 
-/** `doers` is the subject's number. */
-export function pickForm(draft: Draft, noun: Noun, role: Role, doers: GrammaticalNumber): NounForm {
+export function pickForm(draft: Draft, noun: Noun, role: Role, setting: Setting): NounForm {
   if (noun.kind === 'plural' || noun.usuallyPlural) {
     // "Wanted crackers", "a box of crackers".
     const isAny =
@@ -107,5 +114,8 @@ export function pickForm(draft: Draft, noun: Noun, role: Role, doers: Grammatica
   if (noun.kind === 'mass' || noun.unique || !hasBothNumbers(noun)) return THE;
   if (isA(noun, 'KNOWN')) return THE;
   if (role === 'subject') return pick(draft.random, subjectForms(noun, draft));
-  return pick(draft.random, role === 'object' ? objectForms(noun, draft, doers) : formsAfter(noun, role, draft, doers));
+  return pick(
+    draft.random,
+    role === 'object' ? objectForms(noun, draft, setting) : formsAfter(noun, role, draft, setting.doers),
+  );
 }

@@ -24,18 +24,17 @@ function mayHang(preposition: Preposition, noun: Noun, role: Role, { verb, use, 
     // Telling people apart by a place, a hat or a home town suits a meeting, not a nap or a chore.
     if (isA(noun, 'PERSON') && (!isIn('social', verb) || plan.tense === 'future')) return false;
     // "The boy with the drum called the plumber" makes the drum seem to matter.
-    if (isA(noun, 'PERSON') && use.objects && !isIn('greeting', verb)) return false;
+    if (isA(noun, 'PERSON') && use.objects) return false;
     // A movie about whales may begin, but the topic of a book is nothing to its fitting in a bag.
     if (preposition.lemma === 'about' && !isIn('foreseen', verb)) return false;
     // The cat on the bed can yawn, but it cannot climb a tree.
-    if (tellsWhere(preposition))
-      return plan.tense !== 'future' && isIn('onTheSpot', verb) && (!use.objects || isIn('plain', verb));
+    if (tellsWhere(preposition)) return plan.tense !== 'future' && isIn('onTheSpot', verb);
     return !isA(noun, 'LIVING') || isIn('social', verb);
   }
   if (use.phrases?.[preposition.lemma]) return false;
   if (preposition.lemma === 'about' && !isIn('topical', verb)) return false;
-  // "Saw the cat on the bed" has two trees. Liking happens nowhere, so "likes the cat on the bed" has one.
-  return BINDING.includes(preposition.lemma) || (role === 'object' && plan.tense !== 'future' && isIn('fond', verb));
+  // "Saw the cat on the bed" has two trees.
+  return BINDING.includes(preposition.lemma);
 }
 
 const linksByNoun = new Map<Noun, Link[]>();

@@ -35,9 +35,8 @@ export function buildClause(draft: Draft): TreeNode | undefined {
 
   // A second phrase would fight the subject's place or hat, and one after the object's own could hang on either.
   const hasRoom = !isSubjectPlaced && !(onSubject && isA(nounOf(subject), 'PERSON')) && host !== 'object';
-  // "The sheep will run" leaves the listener waiting, as "The boy goes" does.
-  const isForetold = plan.tense === 'future' && (!nounOf(subject) || isA(nounOf(subject), 'LIVING'));
-  const needsMore = !use.objects && (isForetold || isIn('unfinishedAlone', verb));
+  // "The zoo will close" leaves the listener waiting, as "The boy goes" does.
+  const needsMore = !use.objects && (plan.tense === 'future' || isIn('unfinishedAlone', verb));
   // Few adverbs can follow a phrase, so a wanted adverb finishes the verb instead.
   const needsPhrase = use.alwaysPhrase || (needsMore && !plan.wants.has('adverb'));
   const wantsPhrase = needsPhrase || plan.wants.has('verbPhrasePP') || host === 'phrase';

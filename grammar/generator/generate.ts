@@ -2,6 +2,7 @@ import type { Level } from '@/grammar/entries';
 import { buildClause } from '@/grammar/generator/clause';
 import { pickFocus, planSentence, type Plan } from '@/grammar/generator/plan';
 import { isFitForChallenge } from '@/grammar/generator/screening';
+import { isIn } from '@/grammar/generator/sense';
 import {
   choicesAmong,
   hasRoomFor,
@@ -24,7 +25,7 @@ const TRIES_PER_WISH = 40;
 /** Only a lexicon that has lost its words gets this far. */
 const MOST_TRIES = 5000;
 /** Most verbs suit people, so only this share of the sentences about them is kept. */
-const PEOPLE_KEPT: Record<Level, number> = { 1: 0.35, 2: 0.65, 3: 0.8, 4: 0.65 };
+const PEOPLE_KEPT: Record<Level, number> = { 1: 0.6, 2: 0.55, 3: 0.8, 4: 0.65 };
 
 /** "The rabbit walked" is a Level 1 sentence in another tense, so later levels keep few like it. */
 const BARE_KEPT = 0.08;
@@ -43,7 +44,7 @@ function withAnyWords(level: Level, random: Random, structure?: Structure): Tree
     const choice = pickChoice(someChoices(level, random), level, random, plan);
     if (!choice || isPassedOver(choice, level, random)) continue;
     const sentence = tryOnce(level, random, plan, choice);
-    if (sentence && chance(random, shareKept(sentence.tree, level))) return sentence;
+    if (sentence && chance(random, shareKept(sentence, choice, level))) return sentence;
   }
   return undefined;
 }
@@ -85,10 +86,11 @@ function tryOnce(
   return isFitForChallenge(sentence, level, plan.focus) ? sentence : undefined;
 }
 
-function shareKept(tree: TreeNode, level: Level): number {
-  const isBare =
-    tree.children[1].children.length === 1 && !nodesOf(tree).some(({ type }) => type === 'Adj' || type === 'PP');
-  return (isAboutPeople(tree) ? PEOPLE_KEPT[level] : 1) * (isBare && level > 1 ? BARE_KEPT : 1);
+function shareKept({ tree, progressive }: TreeSentence, { verb }: VerbChoice, level: Level): number {
+  const endsAtVerb = level > 1 && tree.children[1].children.length === 1;
+  if (endsAtVerb && !progressive && isIn('thinAlone', verb)) return 0;
+  const isBare = endsAtVerb && !nodesOf(tree).some(({ type }) => type === 'Adj' || type === 'PP');
+  return (isAboutPeople(tree) ? PEOPLE_KEPT[level] : 1) * (isBare ? BARE_KEPT : 1);
 }
 
 function isAboutPeople(tree: TreeNode): boolean {

@@ -23,7 +23,7 @@ export type NounPhraseOrder = {
 
 /** Of the noun phrases in a sentence that is to have such a word, the share that gets one. */
 const PRONOUN_SHARE = { subject: 0.85, other: 0.5 };
-const ADJECTIVE_SHARE = { main: 0.6, afterPreposition: 0.25 };
+const ADJECTIVE_SHARE = 0.6;
 /** Where fewer nouns than this can take a phrase, most tries are dropped, or "The movie about…" would keep coming back. */
 const AMPLE_HOSTS = 8;
 const ANY_CHILD = ['boy', 'girl', 'child'];
@@ -58,11 +58,11 @@ export function buildNounPhrase(draft: Draft, order: NounPhraseOrder): TreeNode 
   if (!noun) return undefined;
   if (!withPhrase && goesBare(draft, noun, role)) return phrase('NP', [slotWith(noun, 'sg')]);
 
-  const form = pickForm(draft, noun, role, doers);
-  const adjectiveShare = ADJECTIVE_SHARE[typeof role === 'string' ? 'main' : 'afterPreposition'];
   // A phrase describes its noun already: "the small beagle on the porch" says too much.
-  const isDescribed = plan.wants.has('adjective') && !withPhrase && chance(random, adjectiveShare);
+  const isDescribed = plan.wants.has('adjective') && !withPhrase && chance(random, ADJECTIVE_SHARE);
   const adjectives = isDescribed ? pickAdjectives(draft, noun, role) : [];
+  const isJudged = adjectives.some(({ order }) => order === 'opinion');
+  const form = pickForm(draft, noun, role, { doers, isJudged });
   const link = withPhrase && pickWeighted(random, linksFor(draft, noun, role), (each) => linkWeight(each, draft));
   const hanging = link && buildPhrase(draft, link.preposition, { selection: link.objects, on: 'noun' });
   if (withPhrase && !hanging) return undefined;
@@ -70,7 +70,7 @@ export function buildNounPhrase(draft: Draft, order: NounPhraseOrder): TreeNode 
   if (link && link.preposition.lemma === 'with' && form.number === 'pl') return undefined;
 
   // A phrase that picks its noun out makes it a known one: "the cat on the bed".
-  const isPickedOut = link && (role === 'subject' || link.preposition.place);
+  const isPickedOut = link && role === 'subject';
   const article = isPickedOut || adjectives.some(({ needsThe }) => needsThe) ? 'the' : form.article;
   return phrase('NP', [
     ...(article ? [slotWith(wordFor('article', article))] : []),

@@ -19,7 +19,7 @@ const SHARES: [Structure, number][] = [
 const FOCUS_WEIGHTS: Partial<Record<Structure, number>> = { nounPhrasePP: 0.35, future: 0.6 };
 const TENSES: Tense[] = ['present', 'past', 'future'];
 /** The past tells of one happening, so it sounds natural with the most verbs. */
-const TENSE_DRAW: Tense[] = ['present', 'past', 'past', 'past', 'future'];
+const TENSE_DRAW: Tense[] = ['present', 'present', 'past', 'past', 'past', 'past', 'future'];
 const PROGRESSIVE_TENSE_DRAW: Tense[] = ['present', 'present', 'past', 'past', 'future'];
 
 /** A pronoun is not scored, so Level 1's three scored words leave it no room. */

@@ -13,7 +13,9 @@ export type VerbChoice = { verb: Verb; use: VerbUse };
 const HANDFUL = 8;
 /** How much likelier a use is when it has an object just as the plan does. */
 const MATCH_WEIGHT = 4;
-const AMPLE_VARIETY = 50;
+const AMPLE_VARIETY: Record<Level, number> = { 1: 50, 2: 200, 3: 150, 4: 50 };
+/** A use that allows anybody seldom gets one of these, so they add nothing to its variety. */
+const STRANGERS = ['ROLE', 'WORKER', 'PARTICULAR'];
 /** Longer sentences vary by their other words. */
 const LEAST_KEPT: Record<Level, number> = { 1: 0.04, 2: 0.06, 3: 0.15, 4: 0.4 };
 
@@ -47,10 +49,16 @@ export function someChoices(level: Level, random: Random): VerbChoice[] {
 }
 
 /** Only cows moo, so a use with few nouns is often passed over, or its few sentences would keep coming back. */
-export function isPassedOver({ use }: VerbChoice, level: Level, random: Random): boolean {
-  const count = (nouns: Selection): number => wordsIn('noun', nouns, level).length;
-  const variety = count(use.subjects) * (use.objects ? count(use.objects) : 1);
-  return !chance(random, LEAST_KEPT[level] + variety / AMPLE_VARIETY);
+export function isPassedOver({ verb, use }: VerbChoice, level: Level, random: Random): boolean {
+  const takesStrangers = level === 1 && isIn('plain', verb);
+  const count = (nouns: Selection): number =>
+    wordsIn('noun', nouns, level).filter(
+      (noun) => takesStrangers || nouns.includes(noun.lemma) || !selects(STRANGERS, noun),
+    ).length;
+  const phrases = allows(level, 'verbPhrasePP') ? Object.values(use.phrases ?? {}) : [];
+  const endings = phrases.reduce((sum, nouns) => sum + count(nouns), use.alwaysPhrase ? 0 : 1);
+  const variety = count(use.subjects) * (use.objects ? count(use.objects) : 1) * endings;
+  return !chance(random, LEAST_KEPT[level] + variety / AMPLE_VARIETY[level]);
 }
 
 export function hasRoomFor({ use }: VerbChoice, noun: Noun): boolean {
