@@ -70,6 +70,8 @@ export type Verb = Common & {
   forms: { third: string; past: string; pastPart: string; ing: string };
   /** May take an object. */
   transitive: boolean;
+  /** The only nouns that can be its object: live a happy life. */
+  onlyObjects?: string[];
   /** Is wrong on every reading without an object (like, want). */
   needsObject?: boolean;
   /** Prepositions whose phrase can take the needed object's place: get on the bus. */
@@ -82,7 +84,7 @@ export type Verb = Common & {
   neverProgressive?: boolean;
   /** Its progressive is allowed but sounds strained (find, notice), so the generator avoids it. */
   rarelyProgressive?: boolean;
-  /** Unkind, or makes a meal, when its object is a person (eat, kick, sell). */
+  /** Unkind, or makes a meal, when its object is a person (eat, kick, sell). `rules/kindness.ts` has the exceptions. */
   notOnPeople?: boolean;
   uses: VerbUse[];
 };

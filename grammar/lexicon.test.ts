@@ -49,6 +49,7 @@ const SHAPES: Record<Category, v.GenericSchema> = {
     ...common,
     forms: v.strictObject({ third: spelling, past: spelling, pastPart: spelling, ing: spelling }),
     transitive: v.boolean(),
+    onlyObjects: v.optional(someNames),
     needsObject: flag,
     phraseForObject: v.optional(someNames),
     needsPhrase: v.optional(v.union([v.literal('place'), someNames])),
@@ -133,6 +134,7 @@ function unknownNamesIn(word: Entry): string[] {
       ];
     case 'verb':
       return [
+        ...unknown('noun', word.onlyObjects),
         ...unknown('preposition', word.phraseForObject),
         ...unknown('preposition', word.neverWith),
         ...unknown(

@@ -15,6 +15,9 @@ describe('Save refuses', () => {
     ['present (S (NP Det:the N:dog) (VP V:))', 'What happens? Pick a verb.'],
     ['present (S (NP Det:the N:dog) (VP V:like))', '“like” needs an object. Who or what?'],
     ['present (S (NP Det:the N:dog) (VP V:sleep (NP Det:a N:bone)))', '“sleep” does not take an object.'],
+    ['present (S (NP Pron:I) (VP V:live (NP Det:the N:house)))', '“live” takes an object such as “life”, or none.'],
+    ['past (S (NP Pron:I) (VP V:dream (NP Pron:you)))', '“dream” takes an object such as “dream”, or none.'],
+    ['past (S (NP Pron:I) (VP V:dream (NP Det:a N:)))', 'Who or what? Pick a noun.'],
     ['present+ing (S (NP Pron:she) (VP V:know (NP Det:the N:answer)))', '“know” has no progressive form.'],
     [
       'present (S (NP Det:the Adj:big Adj:old Adj:red N:dog) (VP V:run))',
@@ -85,6 +88,16 @@ describe('Save refuses', () => {
     'present (S (NP Det:the N:baby) (VP V:burn))',
     'present (S (NP Det:the N:boy) (VP V:boil (PP P:in (NP Det:the N:pot))))',
     'present (S (NP Pron:I) (VP V:kick (NP Det:the N:head (PP P:of (NP Det:the N:teacher)))))',
+    'past (S (NP N:Ben) (VP V:lick (NP Pron:I)))',
+    'past (S (NP Det:the N:bear) (VP V:lick (NP Pron:I) Adv:hungrily))',
+    'past (S (NP Pron:I) (VP V:pat (NP N:Ben) (PP P:with (NP Det:a N:hammer))))',
+    'past (S (NP Pron:I) (VP V:pat (NP N:Ben) (PP P:on (NP Det:the N:bottom))))',
+    'past (S (NP Pron:I) (VP V:push (NP Det:the N:baby)))',
+    'past (S (NP Pron:I) (VP V:push (NP N:Ben) (PP P:off (NP Det:the N:swing))))',
+    'past (S (NP Pron:I) (VP V:push (NP N:Ben) (PP P:in (NP Det:the N:lake))))',
+    'past (S (NP Pron:I) (VP V:push (NP Det:the N:baby (PP P:in (NP Det:the N:stroller))) (PP P:into (NP Det:the N:lake))))',
+    'past (S (NP Pron:I) (VP V:push (NP Det:the N:boy (PP P:in (NP Det:the N:wheelchair))) Adv:over))',
+    'past (S (NP Pron:I) (VP V:beat (NP N:Ben)))',
   ])('as unkind: %s', (notation) => {
     expect(problemsOf(notation)).toEqual(['That is not kind. Pick a new word.']);
   });
@@ -136,6 +149,24 @@ describe('Save refuses', () => {
     expect(problemsOf(`past ${tree}`)).toEqual([]);
     expect(problemsOf(`future ${tree}`)).toEqual([TOO_LONG]);
   });
+});
+
+test.each([
+  'past (S (NP Det:the N:puppy) (VP V:lick (NP Pron:I)))',
+  'past (S (NP Det:the N:dog) (VP V:sniff (NP Det:the N:baby)))',
+  'past (S (NP Pron:I) (VP V:pat (NP Det:a N:friend)))',
+  'past (S (NP N:dad) (VP V:pat (NP Pron:I) (PP P:on (NP Det:the N:back)) Adv:gently))',
+  'past (S (NP N:mom) (VP V:push (NP Det:the N:baby) (PP P:in (NP Det:the N:stroller))))',
+  'past (S (NP N:mom) (VP V:push (NP Det:the N:baby (PP P:in (NP Det:the N:stroller)))))',
+  'past (S (NP N:Ben) (VP V:pull (NP N:Mia) (PP P:on (NP Det:a N:sled))))',
+  'past (S (NP N:dad) (VP V:wrap (NP Det:the N:baby) (PP P:in (NP Det:a N:blanket))))',
+  'past (S (NP Pron:I) (VP V:beat (NP N:dad) (PP P:at (NP N:chess))))',
+  'present (S (NP Pron:I) (VP V:live (NP Det:a Adj:happy N:life)))',
+  'past (S (NP Pron:I) (VP V:dream (NP Det:a N:dream)))',
+  'past (S (NP Pron:I) (VP V:dream (NP Pron:it)))',
+  'present (S (NP Pron:we) (VP V:think (NP Adj:happy N:thought+pl)))',
+])('Save takes a harmless use of a flagged verb: %s', (notation) => {
+  expect(problemsOf(notation)).toEqual([]);
 });
 
 test.each([

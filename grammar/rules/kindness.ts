@@ -1,9 +1,10 @@
 /** Good English that a classmate should not have to read in the gallery. */
+import type { Selection } from '@/grammar/entries';
 import { findWordIn } from '@/grammar/lexicon';
-import { antecedentOf, headOf, nounOf, prepositionOf, pronounOf, verbOf } from '@/grammar/phrases';
+import { adverbOf, antecedentOf, headOf, nounOf, prepositionOf, pronounOf, verbOf } from '@/grammar/phrases';
 import { clash, type Finding } from '@/grammar/rules/findings';
-import { isA } from '@/grammar/selection';
-import { filledChildren, type TreeNode } from '@/grammar/tree';
+import { isA, selects } from '@/grammar/selection';
+import { filledChildren, nodesOf, type TreeNode } from '@/grammar/tree';
 
 const UNKIND = 'That is not kind. Pick a new word.';
 const VERBS_OF_DINING = ['have', 'want', 'make', 'serve', 'prepare', 'order', 'like', 'catch', 'need'];
@@ -11,6 +12,21 @@ const VERBS_OF_HARM = 'eat bite chew cook boil roast burn cut chop slice break s
 const VERBS_OF_THROWING = ['throw', 'toss', 'kick', 'fling', 'hurl', 'aim'];
 /** Unkind when a person does it to nothing else: the boy smells. */
 const VERBS_THAT_BEFALL = ['smell', 'burn', 'boil', 'roast'];
+
+/** A way to do a `notOnPeople` deed to a person kindly. Any other phrase could turn it cruel: "off the swing". */
+type KindWay = { doers?: Selection; phrases: Record<string, Selection>; needsPhrase?: boolean };
+
+const NUZZLE: KindWay = { doers: ['ANIMAL'], phrases: { on: ['face', 'cheek', 'chin', 'nose', 'hand'] } };
+const KIND_WAYS: Partial<Record<string, KindWay>> = {
+  lick: NUZZLE,
+  sniff: NUZZLE,
+  pat: { phrases: { on: ['back', 'shoulder', 'head', 'arm', 'hand'] } },
+  push: { phrases: { in: ['stroller', 'wheelchair', 'wagon', 'swing'], on: ['swing', 'sled'] }, needsPhrase: true },
+  pull: { phrases: { in: ['wagon', 'sled'], on: ['sled'] }, needsPhrase: true },
+  wrap: { phrases: { in: ['blanket', 'towel'] }, needsPhrase: true },
+  beat: { phrases: { at: ['chess', 'checkers'], in: ['race', 'contest'] }, needsPhrase: true },
+};
+const KIND_ADVERBS = ['GENTLE', 'CAREFUL', 'GLAD', 'WHEN', 'HOW_OFTEN', 'softly', 'playfully'];
 
 function isPerson(nounPhrase: TreeNode | undefined): boolean {
   if (!nounPhrase) return false;
@@ -30,6 +46,23 @@ function taunts(likenesses: TreeNode[]): Finding[] {
   return likenesses
     .filter((likeness) => isA(nounOf(likeness), 'TAUNT'))
     .map((likeness) => clash(headOf(likeness)!, UNKIND));
+}
+
+function isDoneKindly(subject: TreeNode, verbPhrase: TreeNode, way: KindWay | undefined): boolean {
+  if (!way) return false;
+  const isAmong = (nouns: Selection | undefined, nounPhrase: TreeNode): boolean => {
+    const noun = nounOf(nounPhrase);
+    return noun !== undefined && selects(nouns ?? [], noun);
+  };
+  // A phrase on the object counts too, since a child may hang "in the stroller" on either branch.
+  const phrases = nodesOf(verbPhrase).filter((node) => prepositionOf(node));
+  const adverb = adverbOf(verbPhrase);
+  return (
+    (!way.doers || isAmong(way.doers, subject)) &&
+    (!way.needsPhrase || phrases.length > 0) &&
+    phrases.every((node) => isAmong(way.phrases[prepositionOf(node)!.lemma], node.children[1])) &&
+    (!adverb || selects(KIND_ADVERBS, adverb))
+  );
 }
 
 export function unkindDescriptions(nounPhrase: TreeNode): Finding[] {
@@ -67,7 +100,8 @@ export function unkindActions(subject: TreeNode, verbPhrase: TreeNode): Finding[
   if (object && isPerson(object)) {
     const occasions = [...phrasesWith(verbPhrase, 'for'), ...phrasesWith(object, 'for')];
     const isMeal = VERBS_OF_DINING.includes(verb.lemma) && occasions.some((node) => isA(nounOf(node), 'MEAL'));
-    if (verb.notOnPeople || isMeal) findings.push(clash(headOf(object)!, UNKIND));
+    const isRough = verb.notOnPeople && !isDoneKindly(subject, verbPhrase, KIND_WAYS[verb.lemma]);
+    if (isRough || isMeal) findings.push(clash(headOf(object)!, UNKIND));
   }
 
   const thrown = nounOf(object);

@@ -2,7 +2,16 @@ import { PARTS_OF_SPEECH } from '@/constants/strings';
 import type { Verb } from '@/grammar/entries';
 import { wordsAt } from '@/grammar/lexicon';
 import { TOP_LEVEL } from '@/grammar/levels';
-import { adverbOf, completes, needsObject, needsPhrase, nounOf, prepositionOf, verbOf } from '@/grammar/phrases';
+import {
+  adverbOf,
+  completes,
+  needsObject,
+  needsPhrase,
+  nounOf,
+  prepositionOf,
+  pronounOf,
+  verbOf,
+} from '@/grammar/phrases';
 import { clash, gap, tip, type Finding } from '@/grammar/rules/findings';
 import { isA, selects } from '@/grammar/selection';
 import { childOf, isEmpty, nodesOf, type TreeNode, type TreeSentence } from '@/grammar/tree';
@@ -20,13 +29,21 @@ export function judgeVerbPhrase(verbPhrase: TreeNode, sentence: TreeSentence): F
   ];
 }
 
-function judgeObject(verbPhrase: TreeNode, { lemma, transitive }: Verb): Finding[] {
+function judgeObject(verbPhrase: TreeNode, verb: Verb): Finding[] {
+  const { lemma } = verb;
   const object = childOf(verbPhrase, 'NP');
-  if (object && !isEmpty(object)) return transitive ? [] : [clash(object, `“${lemma}” does not take an object.`)];
+  if (object && !isEmpty(object)) return judgeGivenObject(object, verb);
   if (!needsObject(verbPhrase)) return [];
   const message = `“${lemma}” needs an object. Who or what?`;
   if (object) return [gap(childOf(object, 'N') ?? object, message)];
   return [gap(verbPhrase, message, { type: 'add', nodeId: verbPhrase.id, part: 'object' })];
+}
+
+function judgeGivenObject(object: TreeNode, { lemma, transitive, onlyObjects }: Verb): Finding[] {
+  if (!transitive) return [clash(object, `“${lemma}” does not take an object.`)];
+  const head = nounOf(object) ?? pronounOf(object);
+  if (!onlyObjects || !head || [...onlyObjects, 'it'].includes(head.lemma)) return [];
+  return [clash(object, `“${lemma}” takes an object such as “${onlyObjects[0]}”, or none.`)];
 }
 
 /** "I drink a cup of milk" is good English wherever its phrase hangs, so a phrase on the wrong branch gets only a tip. */
