@@ -25,7 +25,7 @@ const NATURAL_FORMS: [Selection, string[]][] = [
   ],
   [['HOW_OFTEN', 'daily', 'weekly', 'regularly'], ['present']],
   [
-    ['early', 'late', 'easily', 'completely', 'correctly', 'well'],
+    ['early', 'late', 'easily', 'safely', 'completely', 'correctly', 'well'],
     ['present', 'past', 'future'],
   ],
   [

@@ -13,11 +13,11 @@ export type VerbChoice = { verb: Verb; use: VerbUse };
 const HANDFUL = 8;
 /** How much likelier a use is when it has an object just as the plan does. */
 const MATCH_WEIGHT = 4;
-const AMPLE_VARIETY: Record<Level, number> = { 1: 50, 2: 200, 3: 150, 4: 50 };
+const AMPLE_VARIETY: Record<Level, number> = { 1: 50, 2: 200, 3: 150, 4: 80 };
 /** A use that allows anybody seldom gets one of these, so they add nothing to its variety. */
 const STRANGERS = ['ROLE', 'WORKER', 'PARTICULAR'];
 /** Longer sentences vary by their other words. */
-const LEAST_KEPT: Record<Level, number> = { 1: 0.04, 2: 0.06, 3: 0.15, 4: 0.4 };
+const LEAST_KEPT: Record<Level, number> = { 1: 0.04, 2: 0.06, 3: 0.15, 4: 0.2 };
 
 function takesTense(verb: Verb, { tense, wants }: Plan): boolean {
   if (!wants.has('progressive')) return tense !== 'future' || isIn('planned', verb) || isIn('foreseen', verb);
@@ -48,8 +48,10 @@ export function someChoices(level: Level, random: Random): VerbChoice[] {
   return choicesAmong(verbs, level);
 }
 
-/** Only cows moo, so a use with few nouns is often passed over, or its few sentences would keep coming back. */
-export function isPassedOver({ verb, use }: VerbChoice, level: Level, random: Random): boolean {
+const varieties = new Map<VerbUse, Partial<Record<Level, number>>>();
+
+/** About how many ways a use's nouns combine at a level. */
+function varietyOf({ verb, use }: VerbChoice, level: Level): number {
   const takesStrangers = level === 1 && isIn('plain', verb);
   const count = (nouns: Selection): number =>
     wordsIn('noun', nouns, level).filter(
@@ -57,8 +59,15 @@ export function isPassedOver({ verb, use }: VerbChoice, level: Level, random: Ra
     ).length;
   const phrases = allows(level, 'verbPhrasePP') ? Object.values(use.phrases ?? {}) : [];
   const endings = phrases.reduce((sum, nouns) => sum + count(nouns), use.alwaysPhrase ? 0 : 1);
-  const variety = count(use.subjects) * (use.objects ? count(use.objects) : 1) * endings;
-  return !chance(random, LEAST_KEPT[level] + variety / AMPLE_VARIETY[level]);
+  return count(use.subjects) * (use.objects ? count(use.objects) : 1) * endings;
+}
+
+/** Only cows moo, so a use with few nouns is often passed over, or its few sentences would keep coming back. */
+export function isPassedOver(choice: VerbChoice, level: Level, random: Random): boolean {
+  const byLevel = varieties.get(choice.use) ?? {};
+  varieties.set(choice.use, byLevel);
+  byLevel[level] ??= varietyOf(choice, level);
+  return !chance(random, LEAST_KEPT[level] + byLevel[level] / AMPLE_VARIETY[level]);
 }
 
 export function hasRoomFor({ use }: VerbChoice, noun: Noun): boolean {

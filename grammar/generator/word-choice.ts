@@ -5,7 +5,7 @@ import { pickWeighted } from '@/grammar/random';
 import { isA, selects } from '@/grammar/selection';
 
 /** By how many levels a word lies below the sentence, so that each level reads harder than the last. */
-const WEIGHT_BY_LEVELS_BELOW = [4.5, 1.5, 0.6, 0.35];
+const WEIGHT_BY_LEVELS_BELOW = [5, 1.7, 0.6, 0.3];
 /** A word that a selection names outright is its most typical member. */
 const NAMED_WEIGHT = 4;
 /** Grown-ups far outnumber children in the lexicon, and would otherwise fill the sentences. */
