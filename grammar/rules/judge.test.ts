@@ -67,6 +67,9 @@ describe('Save refuses', () => {
     ['present (S (NP Det:the Adj:brown N:boy) (VP V:run))', 'We save color words for animals and things.'],
     ['present (S (NP Det:the Adj:yellow N:face) (VP V:smile))', 'We save color words for animals and things.'],
     ['present (S (NP Pron:I) (VP V:play (PP P:with (NP Pron:I))))', 'Pick a friend or a toy to play with.'],
+    ['present (S (NP N:Max) (VP V:sleep (PP P:with (NP N:Mia))))', 'Pick a pet or a toy to sleep with.'],
+    ['past (S (NP Pron:they) (VP V:sleep (PP P:with (NP Pron:she))))', 'Pick a pet or a toy to sleep with.'],
+    ['present (S (NP Pron:we) (VP V:make (NP N:love)))', 'Pick something else to make.'],
   ])('%s', (notation, message) => {
     expect(problemsOf(notation)).toEqual([message]);
   });
@@ -98,8 +101,21 @@ describe('Save refuses', () => {
     'past (S (NP Pron:I) (VP V:push (NP Det:the N:baby (PP P:in (NP Det:the N:stroller))) (PP P:into (NP Det:the N:lake))))',
     'past (S (NP Pron:I) (VP V:push (NP Det:the N:boy (PP P:in (NP Det:the N:wheelchair))) Adv:over))',
     'past (S (NP Pron:I) (VP V:beat (NP N:Ben)))',
+    'past (S (NP Det:the N:boy) (VP V:kick (NP Det:the N:puppy)))',
+    'past (S (NP Pron:I) (VP V:hit (NP Det:a N:horse)))',
+    'past (S (NP N:Ben) (VP V:cook (NP Det:the N:kitten)))',
   ])('as unkind: %s', (notation) => {
     expect(problemsOf(notation)).toEqual(['That is not kind. Pick a new word.']);
+  });
+
+  test.each([
+    'present (S (NP N:Mia) (VP V:sleep (PP P:with (NP Det:the N:cat))))',
+    'present (S (NP Det:the N:baby) (VP V:sleep (PP P:with (NP Det:the N:mom))))',
+    'present (S (NP Det:the N:dog) (VP V:sleep (PP P:with (NP N:Ben))))',
+    'past (S (NP N:Ben) (VP V:cook (NP Det:the N:fish)))',
+    'past (S (NP N:Ben) (VP V:beat (NP Det:the N:turtle) (PP P:in (NP Det:the N:race))))',
+  ])('but not the harmless %s', (notation) => {
+    expect(problemsOf(notation)).toEqual([]);
   });
 
   test('but not a crowd for its size, nor a ball thrown in play', () => {

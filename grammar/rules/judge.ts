@@ -1,6 +1,7 @@
 /** The one set of rules, for Save and for the generator alike. */
 import { LIMITS } from '@/grammar/levels';
 import { findWord } from '@/grammar/lexicon';
+import { doubleMeanings } from '@/grammar/rules/double-meanings';
 import { clash, type Finding } from '@/grammar/rules/findings';
 import { unkindActions, unkindDescriptions } from '@/grammar/rules/kindness';
 import { judgeNounPhrase, judgePrepositionalPhrase } from '@/grammar/rules/noun-phrase';
@@ -68,7 +69,11 @@ function judgePhrase(node: TreeNode, parent: TreeNode, sentence: TreeSentence): 
     case 'NP':
       return [...judgeNounPhrase(node, parent), ...unkindDescriptions(node)];
     case 'VP':
-      return [...judgeVerbPhrase(node, sentence), ...unkindActions(parent.children[0], node)];
+      return [
+        ...judgeVerbPhrase(node, sentence),
+        ...unkindActions(parent.children[0], node),
+        ...doubleMeanings(parent.children[0], node),
+      ];
     case 'PP':
       return judgePrepositionalPhrase(node);
     default:

@@ -9,6 +9,8 @@ import { filledChildren, nodesOf, type TreeNode } from '@/grammar/tree';
 const UNKIND = 'That is not kind. Pick a new word.';
 const VERBS_OF_DINING = ['have', 'want', 'make', 'serve', 'prepare', 'order', 'like', 'catch', 'need'];
 const VERBS_OF_HARM = 'eat bite chew cook boil roast burn cut chop slice break smash hit kick beat hurt'.split(' ');
+const VERBS_OF_CRUELTY = 'kick hit beat hurt smash stomp'.split(' ');
+const VERBS_OF_COOKING = 'eat cook boil roast bake fry grill chop slice'.split(' ');
 const VERBS_OF_THROWING = ['throw', 'toss', 'kick', 'fling', 'hurl', 'aim'];
 /** Unkind when a person does it to nothing else: the boy smells. */
 const VERBS_THAT_BEFALL = ['smell', 'burn', 'boil', 'roast'];
@@ -28,7 +30,7 @@ const KIND_WAYS: Partial<Record<string, KindWay>> = {
 };
 const KIND_ADVERBS = ['GENTLE', 'CAREFUL', 'GLAD', 'WHEN', 'HOW_OFTEN', 'softly', 'playfully'];
 
-function isPerson(nounPhrase: TreeNode | undefined): boolean {
+export function isPerson(nounPhrase: TreeNode | undefined): boolean {
   if (!nounPhrase) return false;
   const antecedent = antecedentOf(nounPhrase);
   const pronoun = pronounOf(nounPhrase);
@@ -36,7 +38,7 @@ function isPerson(nounPhrase: TreeNode | undefined): boolean {
   return pronoun ? !['it', 'they'].includes(pronoun.lemma) : isA(nounOf(nounPhrase), 'HUMAN');
 }
 
-function phrasesWith(parent: TreeNode, preposition: string): TreeNode[] {
+export function phrasesWith(parent: TreeNode, preposition: string): TreeNode[] {
   return parent.children
     .filter((child) => prepositionOf(child)?.lemma === preposition)
     .map((child) => child.children[1]);
@@ -65,6 +67,14 @@ function isDoneKindly(subject: TreeNode, verbPhrase: TreeNode, way: KindWay | un
   );
 }
 
+/** A person may swat a bug or cook a fish, but not kick a horse or cook a kitten. */
+function isCruelTo(animal: TreeNode, lemma: string): boolean {
+  const noun = nounOf(animal);
+  if (!noun) return false;
+  if (VERBS_OF_CRUELTY.includes(lemma)) return selects(['ANIMAL', '-BUG'], noun);
+  return VERBS_OF_COOKING.includes(lemma) && selects(['HOUSE_DOG', 'HOUSE_CAT'], noun);
+}
+
 export function unkindDescriptions(nounPhrase: TreeNode): Finding[] {
   if (!isPerson(nounPhrase) && !isA(nounOf(nounPhrase), 'SKIN')) return [];
   const adjectives = filledChildren(nounPhrase, 'Adj').flatMap((slot) => {
@@ -89,6 +99,9 @@ export function unkindActions(subject: TreeNode, verbPhrase: TreeNode): Finding[
     if (VERBS_THAT_BEFALL.includes(verb.lemma) && !object && !smellsOfSomething) {
       findings.push(clash(verbPhrase.children[0], UNKIND));
     }
+    if (object && isCruelTo(object, verb.lemma) && !isDoneKindly(subject, verbPhrase, KIND_WAYS[verb.lemma])) {
+      findings.push(clash(headOf(object)!, UNKIND));
+    }
   }
 
   if (object && VERBS_OF_HARM.includes(verb.lemma) && isA(nounOf(object), 'BODY')) {
@@ -109,10 +122,5 @@ export function unkindActions(subject: TreeNode, verbPhrase: TreeNode): Finding[
     const targets = [...phrasesWith(verbPhrase, 'at'), ...phrasesWith(object, 'at')].filter(isPerson);
     findings.push(...targets.map((target) => clash(headOf(target)!, UNKIND)));
   }
-
-  // Its reflexive has a second meaning.
-  const doer = pronounOf(subject);
-  const self = phrasesWith(verbPhrase, 'with').find((node) => doer && doer.person < 3 && pronounOf(node) === doer);
-  if (self && verb.lemma === 'play') findings.push(clash(headOf(self)!, 'Pick a friend or a toy to play with.'));
   return findings;
 }
