@@ -31,7 +31,6 @@
         box-sizing: border-box;
         margin: 0;
         padding: 0;
-        position: relative;
       }
       :where(.box) {
         align-content: flex-start;
@@ -41,6 +40,7 @@
         flex-direction: column;
         min-height: 0;
         min-width: 0;
+        position: relative;
         z-index: 0;
       }
       :where(.text) {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { DrawingProps } from '@/components/ui/art/drawing';
 import { pathsMarkup } from '@/components/ui/art/svg-markup';
 
-const STYLE = { flexShrink: 0, pointerEvents: 'none', position: 'relative' } as const;
+const STYLE = { flexShrink: 0, pointerEvents: 'none' } as const;
 
 /** One element instead of a component for each path. The markup is the app's own art and never holds typed text. */
 export function Drawing({ shapes, width, height, scale }: DrawingProps): ReactElement {
