@@ -1,3 +1,4 @@
+import { BottomTabBar, BottomTabView } from '@react-navigation/bottom-tabs';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -13,25 +14,42 @@ import { LevelScreen } from '@/components/levels/level-screen';
 import { LevelsScreen } from '@/components/levels/levels-screen';
 import { LessonScreen } from '@/components/practice/lesson-screen';
 import { MySentencesScreen } from '@/components/sentences/my-sentences-screen';
+import { TreeDrawing } from '@/components/tree/tree-drawing';
+import { layOutTree } from '@/components/tree/tree-layout';
+import { AppText } from '@/components/ui/app-text';
 import { Box } from '@/components/ui/base/box';
 import { Picture } from '@/components/ui/picture';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { generateSentence } from '@/grammar/generator/generate';
 import { ALL_WORDS } from '@/grammar/lexicon';
+import { blankSentence } from '@/grammar/tree';
+import { openEditor } from '@/learning/editor';
 
 /** A step names some imports, and may give a view to mount unseen. */
 type Step = () => ReactElement | void;
 
+/** A font's first use is slow too. */
+const SAMPLE = 'The quick brown fox jumps.';
+
 const STEPS: Step[] = [
   () => <Picture name="pencil" size={0} />,
   () => void ALL_WORDS,
-  () => void [HomeTabs, HomeScreen],
+  () => void [HomeTabs, HomeScreen, BottomTabView, BottomTabBar],
+  () => <ProgressBar label={SAMPLE} fraction={0} />,
   () => void useSharedValue,
   () => (
     <GestureHandlerRootView>
       <LongPressArea onHold={() => undefined}>{null}</LongPressArea>
     </GestureHandlerRootView>
   ),
-  () => void CreateScreen,
+  () => void [CreateScreen, openEditor(blankSentence())],
+  () => (
+    <>
+      <TreeDrawing layout={layOutTree(blankSentence(), { hasPictures: true, isEditable: true })} />
+      <AppText variant="word">{SAMPLE}</AppText>
+      <AppText variant="note">{SAMPLE}</AppText>
+    </>
+  ),
   () => void [ChallengeScreen, generateSentence(1, Math.random)],
   () => void [LevelsScreen, LevelScreen, LessonScreen, MySentencesScreen, GalleryScreen],
 ];
@@ -52,9 +70,13 @@ export function WarmUp(): ReactElement | null {
     }
     return () => clearTimeout(timer);
   }, []);
-  return unseen ? <Box style={styles.unseen}>{unseen}</Box> : null;
+  return unseen ? (
+    <Box aria-hidden style={styles.unseen}>
+      {unseen}
+    </Box>
+  ) : null;
 }
 
 const styles = StyleSheet.create({
-  unseen: { display: 'none' },
+  unseen: { opacity: 0, pointerEvents: 'none', position: 'absolute' },
 });

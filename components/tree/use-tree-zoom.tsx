@@ -3,10 +3,13 @@ import { useState, type ReactElement } from 'react';
 import type { TreeLayout } from '@/components/tree/tree-layout';
 import { TEXT_SCALE } from '@/components/ui/app-text';
 import { RoundButton } from '@/components/ui/button';
+import { target } from '@/constants/theme';
 
 const GROWTH_STEPS = [1.5, 1.35, 1.2];
-/** Steps, so that most edits leave the zoom alone. A reader who has asked for large text gets none of them. */
-const SHRINK_STEPS = [0.9, 0.8].filter((step) => step >= 0.8 * TEXT_SCALE);
+/** At this a child's target is as small as an adult's. */
+const LEAST_TAPPABLE = target.adult / target.child;
+/** Steps, so that most edits leave the zoom alone. Text that the reader has enlarged does not shrink. */
+const SHRINK_STEPS = TEXT_SCALE > 1 ? [] : [0.9, LEAST_TAPPABLE];
 const LEAST_READABLE = 0.5 * TEXT_SCALE;
 
 type Room = { width: number; height: number };
