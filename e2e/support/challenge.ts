@@ -28,7 +28,7 @@ export const chips = (page: Page): Locator => group(page, /^Sentence: /).getByRo
 export const tagKey = (page: Page, tag: string): Locator => button(group(page, 'Tags'), tag);
 
 /** Works out the tags from the chips' labels, as a student must: by a dictionary and word order. */
-export function solveChips(chipLabels: string[]): (string | null)[] {
+function solveChips(chipLabels: string[]): (string | null)[] {
   const labels = chipLabels.map((label) => label.split(', '));
   let readings: { pattern: string; tags: (string | null)[] }[] = [{ pattern: '', tags: [] }];
   for (const [text, shown, state] of labels) {

@@ -1,8 +1,8 @@
-import { startTransition, useState, type MouseEvent, type PointerEvent, type ReactElement } from 'react';
+import { startTransition, useRef, useState, type MouseEvent, type PointerEvent, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { domStyle } from '@/components/ui/base/dom-style';
-import type { PressAreaProps } from '@/components/ui/base/press-area';
+import type { Area, PressAreaProps } from '@/components/ui/base/press-area';
 
 /** When the key that holds the keyboard's focus goes, the first key of its group takes over. */
 function passFocusOn(key: HTMLButtonElement): () => void {
@@ -15,9 +15,12 @@ function passFocusOn(key: HTMLButtonElement): () => void {
 export function PressArea(props: PressAreaProps): ReactElement {
   const { label, role, disabled, isSelected, style, children, onTouch, onPress } = props;
   const [pressed, setPressed] = useState(false);
+  const area = useRef<Area>(undefined);
 
-  function land({ button }: PointerEvent): void {
+  function land({ button, currentTarget }: PointerEvent): void {
     if (button !== 0) return;
+    // Measuring forces a layout, so it is done while the finger is still down.
+    area.current = currentTarget.getBoundingClientRect();
     setPressed(!disabled);
     onTouch?.();
   }
@@ -29,7 +32,8 @@ export function PressArea(props: PressAreaProps): ReactElement {
     // React would pass a dialog's click on to a control around the place where the dialog was written.
     event.stopPropagation();
     setPressed(false);
-    onPress(event.currentTarget.getBoundingClientRect());
+    onPress(area.current);
+    area.current = undefined;
   }
 
   return (
