@@ -9,11 +9,11 @@ import { isA, selects } from '@/grammar/selection';
 const SECOND_ADJECTIVE_SHARE = 0.5;
 /** A trait that explains the deed makes the liveliest sentence. */
 const MOTIVE_WEIGHT = 5;
-const LOOKS: AdjectiveOrder[] = ['size', 'color'];
+const LOOKS: AdjectiveOrder[] = ['size', 'color', 'age'];
 
 /** Far narrower than the order of adjectives allows: these pairs cannot contradict, and need no comma. */
 const MAY_FOLLOW: Partial<Record<AdjectiveOrder, string[]>> = {
-  opinion: ['little', 'old', 'young', 'new', 'color', 'material'],
+  opinion: ['little', 'old', 'young', 'new'],
   size: ['color', 'material'],
   condition: ['color', 'material'],
   age: ['color', 'material'],
@@ -43,9 +43,8 @@ function suitsSubject(adjective: Adjective, noun: Noun, { verb, use }: Draft): b
     const suitsTheYoung = isIn('plain', verb) || !use.subjects.includes('PERSON');
     return ['little', 'young'].includes(adjective.lemma) && suitsTheYoung && !isIn('involuntary', verb);
   }
-  if (isA(noun, 'LIVING')) return LOOKS.includes(adjective.order) || adjective.order === 'age';
-  if (noun.kind === 'mass' || use.objects) return false;
-  return isA(noun, 'PLANT') ? LOOKS.includes(adjective.order) : adjective.order === 'color';
+  // A thing's looks have nothing to do with what it does: "The green vans honked".
+  return isA(noun, 'LIVING') && LOOKS.includes(adjective.order);
 }
 
 function suitsObject(adjective: Adjective, noun: Noun, { verb, plan }: Draft): boolean {

@@ -18,6 +18,8 @@ const MANY: NounForm = { number: 'pl' };
 
 const COME_IN_NUMBERS = ['LIVING', 'HANDHELD', 'PLANT', 'VEHICLE', 'FRUIT', 'SEVERAL', '-GROUP', '-GADGET'];
 const UNKNOWN = ['UNKNOWN', 'RELATION'];
+/** "Played the flute", "watched the clown". */
+const NEVER_EITHER = ['HUMAN', 'INSTRUMENT'];
 /** Several doers each have their own. */
 const ONE_EACH = [
   'CLOTHES',
@@ -38,21 +40,10 @@ const ONE_EACH = [
 ];
 /** "A picture of a castle", but "a map of the town". */
 const DEPICTED = ['LIVING', 'VEHICLE', 'FLOWER', 'castle', 'lighthouse'];
-/** After a preposition, anything else is part of the scene and so already known: "in the kitchen". */
-const NEW_TO_THE_SCENE = [
-  'ANIMAL',
-  'HANDHELD',
-  'TREE',
-  'FLOWER',
-  'VEHICLE',
-  'log',
-  'bush',
-  'puddle',
-  'branch',
-  '-GADGET',
-  '-recipe',
-  '-hoop',
-];
+/** After a preposition, anything else is part of the scene and so already known: "on the bus", "to the collie". */
+const NEW_TO_THE_SCENE = ['TREE', 'FLOWER', 'rock', 'log', 'bush', 'puddle', 'branch'];
+/** "Drew with a crayon". */
+const IMPLEMENTS = ['HANDHELD', '-GADGET'];
 
 /** Names need no article, nor does "Mom" once a sentence has room to lose one, nor "in bed". */
 export function goesBare({ level }: Draft, noun: Noun, role: Role): boolean {
@@ -81,7 +72,7 @@ function objectForms(noun: Noun, { verb, plan }: Draft, { doers, isJudged }: Set
   const isBatch = isIn('inBatches', verb) && isA(noun, 'SEVERAL');
   if (isBatch || (doers === 'pl' && selects(ONE_EACH, noun))) return isNew ? [MANY] : [THE_MANY];
   if (selects(UNKNOWN, noun)) return [A];
-  const one = isNew ? [A, A] : isIn('takesEither', verb) && !isA(noun, 'HUMAN') ? [THE, A] : [THE, THE];
+  const one = isNew ? [A, A] : isIn('takesEither', verb) && !selects(NEVER_EITHER, noun) ? [THE, A] : [THE, THE];
   return isA(noun, 'SEVERAL') && !isIn('oneAtATime', verb) ? [...one, isNew ? MANY : THE_MANY] : one;
 }
 
@@ -98,8 +89,8 @@ function formsAfter(
   if (after === 'of' && selects(['SEVERAL', '-FLOWER'], noun)) return [MANY];
   if (selects(UNKNOWN, noun) || (after === 'for' && isIn('bringsNew', verb) && !use.objects)) return [A];
   if (on === 'noun') return after === 'of' && selects(DEPICTED, noun) ? [A] : [THE];
-  if (!selects(NEW_TO_THE_SCENE, noun)) return [THE];
-  return after === 'with' && !isA(noun, 'LIVING') ? [A] : [THE, THE, A];
+  if (after === 'with' && selects(IMPLEMENTS, noun)) return [A];
+  return selects(NEW_TO_THE_SCENE, noun) ? [THE, THE, A] : [THE];
 }
 
 export function pickForm(draft: Draft, noun: Noun, role: Role, setting: Setting): NounForm {

@@ -86,9 +86,9 @@ function tryOnce(
   return isFitForChallenge(sentence, level, plan.focus) ? sentence : undefined;
 }
 
-function shareKept({ tree, progressive }: TreeSentence, { verb }: VerbChoice, level: Level): number {
+function shareKept({ tree }: TreeSentence, { verb }: VerbChoice, level: Level): number {
   const endsAtVerb = level > 1 && tree.children[1].children.length === 1;
-  if (endsAtVerb && !progressive && isIn('thinAlone', verb)) return 0;
+  if (endsAtVerb && isIn('thinAlone', verb)) return 0;
   const isBare = endsAtVerb && !nodesOf(tree).some(({ type }) => type === 'Adj' || type === 'PP');
   return (isAboutPeople(tree) ? PEOPLE_KEPT[level] : 1) * (isBare ? BARE_KEPT : 1);
 }
