@@ -16,7 +16,7 @@ const THE: NounForm = { article: 'the', number: 'sg' };
 const THE_MANY: NounForm = { article: 'the', number: 'pl' };
 const MANY: NounForm = { number: 'pl' };
 
-const COME_IN_NUMBERS = ['LIVING', 'HANDHELD', 'PLANT', 'VEHICLE', 'FRUIT', 'SEVERAL', '-GROUP', '-GADGET'];
+const COME_IN_NUMBERS = ['LIVING', 'HANDHELD', 'PLANT', 'VEHICLE', 'FRUIT', 'SEVERAL', '-GROUP', '-BABY', '-GADGET'];
 const UNKNOWN = ['UNKNOWN', 'RELATION'];
 /** "Played the flute", "watched the clown". */
 const NEVER_EITHER = ['HUMAN', 'INSTRUMENT'];
@@ -83,7 +83,7 @@ function formsAfter(
   doers: GrammaticalNumber,
 ): NounForm[] {
   if (wordFor('preposition', after).needsPlural) return [THE_MANY];
-  if (doers === 'pl' && ['egg', 'desk'].includes(noun.lemma)) return [THE_MANY];
+  if (doers === 'pl' && noun.lemma === 'egg') return [THE_MANY];
   const isTopic = after === 'about' || verb.lemma === 'believe';
   if (isTopic && selects(['LIVING', 'planet', 'volcano'], noun)) return [MANY];
   if (after === 'of' && selects(['SEVERAL', '-FLOWER'], noun)) return [MANY];

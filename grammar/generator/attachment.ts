@@ -21,14 +21,15 @@ function mayHang(preposition: Preposition, noun: Noun, role: Role, { verb, use, 
   // A plate of muffins can be carried, but not washed or filled.
   if (preposition.lemma === 'of' && selects(HOLDERS, noun)) return role === 'object' && isIn('conveys', verb);
   if (role === 'subject') {
-    // Telling people apart by a place, a hat or a home town suits a meeting, not a nap or a chore.
+    // Telling people apart by a place or a hat suits a meeting, not a nap or a chore.
     if (isA(noun, 'PERSON') && (!isIn('social', verb) || plan.tense === 'future')) return false;
     // "The boy with the drum called the plumber" makes the drum seem to matter.
     if (isA(noun, 'PERSON') && use.objects) return false;
     // A movie about whales may begin, but the topic of a book is nothing to its fitting in a bag.
     if (preposition.lemma === 'about' && !isIn('foreseen', verb)) return false;
     // The cat on the bed can yawn, but it cannot climb a tree.
-    if (tellsWhere(preposition)) return plan.tense !== 'future' && isIn('onTheSpot', verb);
+    if (tellsWhere(preposition))
+      return plan.tense !== 'future' && isIn('onTheSpot', verb) && use.phrases?.[preposition.lemma] !== undefined;
     return !isA(noun, 'LIVING') || isIn('social', verb);
   }
   if (use.phrases?.[preposition.lemma]) return false;
@@ -55,6 +56,11 @@ export function linksFor(draft: Draft, noun: Noun, role: Role): Link[] {
   return allLinksOf(noun).filter(
     ({ preposition }) => preposition.minLevel <= draft.level && mayHang(preposition, noun, role, draft),
   );
+}
+
+/** A subject's place is one where the deed is done: "the dog on the rug snored", not "the dog at the gate snored". */
+export function suitsTheDeed({ use }: Draft, role: Role, preposition: Preposition, noun: Noun): boolean {
+  return role !== 'subject' || !tellsWhere(preposition) || selects(use.phrases?.[preposition.lemma] ?? [], noun);
 }
 
 /** Whether a verb's phrase could be read as the object's: "fed the duck in the pond". */

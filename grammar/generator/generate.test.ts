@@ -111,6 +111,16 @@ describe('Level 2', () => {
     expect(shareOf(sentences, addsMore)).toBeGreaterThan(0.9);
   });
 
+  it('describes no subject that is a thing', () => {
+    const hasAPoint: Test = ({ tree }) => !childOf(tree.children[0], 'Adj') || isA(nounOf(tree.children[0]), 'LIVING');
+    expect(failing(sentences, hasAPoint)).toEqual([]);
+  });
+
+  it('plays "the" instrument', () => {
+    const played = sample(2, 30, { verb: 'verb-play', noun: 'noun-flute' });
+    expect(failing(played, (each) => /the (\w+ )*flute/.test(textOf(each)))).toEqual([]);
+  });
+
   it('never pairs two adjectives of one kind', () => {
     const pairs = sentences
       .flatMap((each) => nodesIn(each, 'NP'))
@@ -129,6 +139,13 @@ describe('prepositional phrases', () => {
     const nested = sentences.flatMap((each) => nodesIn(each, 'PP')).flatMap(inner);
     expect(new Set(nested.map((node) => prepositionOf(node)?.lemma))).toEqual(new Set(['of', 'about']));
     expect(nested.flatMap(inner)).toEqual([]);
+  });
+
+  it('place a subject only where its deed is done', () => {
+    const snoring = sample(3, 100, { structure: 'nounPhrasePP', verb: 'verb-snore' });
+    const places = snoring.map(({ tree }) => nounOf(childOf(childOf(tree.children[0], 'PP'), 'NP'))?.lemma);
+    expect(places).toContain('sofa');
+    expect(places).not.toContain('gate');
   });
 });
 

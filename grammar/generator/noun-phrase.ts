@@ -1,7 +1,7 @@
 import type { GrammaticalNumber, Noun, Preposition, Selection } from '@/grammar/entries';
 import { pickAdjectives } from '@/grammar/generator/adjectives';
 import { goesBare, pickForm } from '@/grammar/generator/articles';
-import { linksFor, type Link } from '@/grammar/generator/attachment';
+import { linksFor, suitsTheDeed, type Link } from '@/grammar/generator/attachment';
 import type { Draft, Role } from '@/grammar/generator/draft';
 import { pickPronoun } from '@/grammar/generator/pronouns';
 import { isIn } from '@/grammar/generator/sense';
@@ -64,7 +64,13 @@ export function buildNounPhrase(draft: Draft, order: NounPhraseOrder): TreeNode 
   const isJudged = adjectives.some(({ order }) => order === 'opinion');
   const form = pickForm(draft, noun, role, { doers, isJudged });
   const link = withPhrase && pickWeighted(random, linksFor(draft, noun, role), (each) => linkWeight(each, draft));
-  const hanging = link && buildPhrase(draft, link.preposition, { selection: link.objects, on: 'noun' });
+  const hanging =
+    link &&
+    buildPhrase(draft, link.preposition, {
+      selection: link.objects,
+      on: 'noun',
+      suits: (place) => suitsTheDeed(draft, role, link.preposition, place),
+    });
   if (withPhrase && !hanging) return undefined;
   // "The boys with the hat" would have to share it.
   if (link && link.preposition.lemma === 'with' && form.number === 'pl') return undefined;

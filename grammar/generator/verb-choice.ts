@@ -17,7 +17,7 @@ const AMPLE_VARIETY: Record<Level, number> = { 1: 50, 2: 200, 3: 150, 4: 80 };
 /** A use that allows anybody seldom gets one of these, so they add nothing to its variety. */
 const STRANGERS = ['ROLE', 'WORKER', 'PARTICULAR'];
 /** Longer sentences vary by their other words. */
-const LEAST_KEPT: Record<Level, number> = { 1: 0.04, 2: 0.06, 3: 0.15, 4: 0.2 };
+const LEAST_KEPT: Record<Level, number> = { 1: 0.04, 2: 0.04, 3: 0.1, 4: 0.2 };
 
 function takesTense(verb: Verb, { tense, wants }: Plan): boolean {
   if (!wants.has('progressive')) return tense !== 'future' || isIn('planned', verb) || isIn('foreseen', verb);
