@@ -7,7 +7,7 @@ const CLASS_TABLES: Record<Classed['category'], Record<string, { within?: string
 const classesByWord = new Map<Classed, Set<string>>();
 
 /** A word's own classes and all those that they lie within. */
-export function classesOf(word: Classed): Set<string> {
+function classesOf(word: Classed): Set<string> {
   let classes = classesByWord.get(word);
   if (!classes) {
     classes = new Set(word.classes);
