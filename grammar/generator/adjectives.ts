@@ -28,6 +28,8 @@ function mayFollow(first: Adjective, second: Adjective): boolean {
 
 /** An adjective must explain the deed, or tell apart something that is seen, chosen or made. */
 function hasAPoint(adjective: Adjective, noun: Noun, role: Role, draft: Draft): boolean {
+  // One ornament is enough: "The hungry boys munched the crunchy crackers happily".
+  if (draft.plan.wants.has('adverb')) return false;
   // A plan needs no portrait of its maker: "The sleepy boy will rest".
   if (role === 'subject') return draft.plan.tense !== 'future' && suitsSubject(adjective, noun, draft);
   if (role === 'object') return suitsObject(adjective, noun, draft);
@@ -44,7 +46,7 @@ function suitsSubject(adjective: Adjective, noun: Noun, { verb, use }: Draft): b
     return ['little', 'young'].includes(adjective.lemma) && suitsTheYoung && !isIn('involuntary', verb);
   }
   // A thing's looks have nothing to do with what it does: "The green vans honked".
-  return isA(noun, 'LIVING') && LOOKS.includes(adjective.order);
+  return isA(noun, 'LIVING') && !use.objects && LOOKS.includes(adjective.order);
 }
 
 function suitsObject(adjective: Adjective, noun: Noun, { verb, plan }: Draft): boolean {
@@ -54,8 +56,7 @@ function suitsObject(adjective: Adjective, noun: Noun, { verb, plan }: Draft): b
   if (deedsOf(adjective)) return invitesDeed(adjective, verb);
   // "The" leaves a mass noun nothing to be told apart from: "munched the green grass".
   if (noun.kind === 'mass') return false;
-  // One ornament is enough: "grabbed the tan coat quickly".
-  if (plan.wants.has('adverb')) return false;
+
   // Size is no reason for liking: "loved the small pond".
   if (isIn('appraising', verb)) return adjective.order !== 'size' || !isIn('attitude', verb);
   return isIn('showy', verb) && ['color', 'material'].includes(adjective.order);

@@ -5,7 +5,7 @@ import { typicality, wordsIn } from '@/grammar/generator/word-choice';
 import { pickWeighted } from '@/grammar/random';
 import { selects } from '@/grammar/selection';
 
-export type Surroundings = { hasObject: boolean; preposition?: string; isSubjectPlaced: boolean };
+export type Surroundings = { hasObject: boolean; preposition?: string; isSubjectPlaced: boolean; areSeveral: boolean };
 
 /** The verb forms that each adverb sounds natural with, which are fewer than Save allows. */
 const NATURAL_FORMS: [Selection, string[]][] = [
@@ -43,12 +43,14 @@ const TIME = ['WHEN', 'HOW_OFTEN', 'early', 'late'];
 function fits(
   adverb: Adverb,
   { plan, verb, use }: Draft,
-  { hasObject, preposition, isSubjectPlaced }: Surroundings,
+  { hasObject, preposition, isSubjectPlaced, areSeveral }: Surroundings,
 ): boolean {
   const hasPhrase = preposition !== undefined;
   const form = plan.tense + (plan.wants.has('progressive') ? '+ing' : '');
   // "The girl under the tree" is there just now, so she does nothing often or tomorrow.
   if (isSubjectPlaced && selects(TIME, adverb)) return false;
+  // Several doers are seldom sudden all at once: "The buses honked suddenly".
+  if (areSeveral && selects(['SUDDEN'], adverb)) return false;
   const [, forms] = NATURAL_FORMS.find(([adverbs]) => selects(adverbs, adverb)) ?? [];
   if (forms && !forms.includes(form)) return false;
   // Nobody eats one apple often, and "often" is stiff after a phrase.

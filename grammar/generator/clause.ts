@@ -45,7 +45,12 @@ export function buildClause(draft: Draft): TreeNode | undefined {
   if (use.alwaysPhrase && !onVerb) return undefined;
 
   const needsAdverb = needsMore && !onVerb;
-  const surroundings = { hasObject: Boolean(object), preposition: prepositionOf(onVerb)?.lemma, isSubjectPlaced };
+  const surroundings = {
+    hasObject: Boolean(object),
+    preposition: prepositionOf(onVerb)?.lemma,
+    isSubjectPlaced,
+    areSeveral: doers === 'pl',
+  };
   const adverb = needsAdverb || plan.wants.has('adverb') ? pickAdverb(draft, surroundings) : undefined;
   if (needsAdverb && !adverb) return undefined;
 
