@@ -13,11 +13,11 @@ export type VerbChoice = { verb: Verb; use: VerbUse };
 const HANDFUL = 8;
 /** How much likelier a use is when it has an object just as the plan does. */
 const MATCH_WEIGHT = 4;
-const AMPLE_VARIETY: Record<Level, number> = { 1: 50, 2: 200, 3: 150, 4: 80 };
+const AMPLE_VARIETY: Record<Level, number> = { 1: 70, 2: 200, 3: 150, 4: 80 };
 /** A use that allows anybody seldom gets one of these, so they add nothing to its variety. */
 const STRANGERS = ['ROLE', 'WORKER', 'PARTICULAR'];
 /** Longer sentences vary by their other words. */
-const LEAST_KEPT: Record<Level, number> = { 1: 0.04, 2: 0.04, 3: 0.1, 4: 0.2 };
+const LEAST_KEPT: Record<Level, number> = { 1: 0.025, 2: 0.04, 3: 0.1, 4: 0.2 };
 
 function takesTense(verb: Verb, { tense, wants }: Plan): boolean {
   if (!wants.has('progressive')) return tense !== 'future' || isIn('planned', verb) || isIn('foreseen', verb);
