@@ -116,6 +116,11 @@ describe('Level 2', () => {
     expect(failing(sentences, hasAPoint)).toEqual([]);
   });
 
+  it('tells of a mishap only in the past', () => {
+    const losses = sample(2, 30, { verb: 'verb-lose' }).filter((each) => holds(each, 'verb-lose'));
+    expect(new Set(losses.map(({ tense }) => tense))).toEqual(new Set(['past']));
+  });
+
   it('plays "the" instrument', () => {
     const played = sample(2, 30, { verb: 'verb-play', noun: 'noun-flute' });
     expect(failing(played, (each) => /the (\w+ )*flute/.test(textOf(each)))).toEqual([]);

@@ -20,6 +20,7 @@ const STRANGERS = ['ROLE', 'WORKER', 'PARTICULAR'];
 const LEAST_KEPT: Record<Level, number> = { 1: 0.025, 2: 0.04, 3: 0.1, 4: 0.2 };
 
 function takesTense(verb: Verb, { tense, wants }: Plan): boolean {
+  if (isIn('mishap', verb)) return tense === 'past' && !wants.has('progressive');
   if (!wants.has('progressive')) return tense !== 'future' || isIn('planned', verb) || isIn('foreseen', verb);
   if (tense === 'future') return isIn('scheduled', verb);
   return !verb.neverProgressive && !verb.rarelyProgressive && !isIn('instant', verb);
