@@ -1,24 +1,17 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { Tabs } from '@/app/tabs';
 import { GalleryScreen } from '@/components/gallery/gallery-screen';
 import { HomeScreen } from '@/components/home/home-screen';
-import { TabBar, TabScene } from '@/components/home/tab-bar';
+import { TabBar } from '@/components/home/tab-bar';
 import { LevelUpOverlay } from '@/components/levels/level-up-overlay';
 import { LevelsScreen } from '@/components/levels/levels-screen';
 import { MySentencesScreen } from '@/components/sentences/my-sentences-screen';
-import type { TabRoutes } from '@/hooks/use-app-navigation';
-
-const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function HomeTabs(): ReactElement {
   return (
     <>
-      <Tabs.Navigator
-        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-        screenOptions={{ headerShown: false }}
-        tabBar={(props) => <TabBar {...props} />}
-      >
+      <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
         <Tabs.Screen name="Home" getComponent={() => HomeScreen} />
         <Tabs.Screen name="Levels" getComponent={() => LevelsScreen} />
         <Tabs.Screen name="My Sentences" getComponent={() => MySentencesScreen} />

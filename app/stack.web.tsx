@@ -9,7 +9,7 @@ import {
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { KeptScreen } from '@/components/ui/base/kept-screen';
+import { KeptScreen } from '@/app/kept-screen';
 
 type State = StackNavigationState<ParamListBase>;
 type Props = DefaultNavigatorOptions<ParamListBase, string | undefined, State, object, EventMapBase, unknown>;

@@ -1,4 +1,3 @@
-import { BottomTabBar, BottomTabView } from '@react-navigation/bottom-tabs';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -10,7 +9,9 @@ import { CreateScreen } from '@/components/create/create-screen';
 import { LongPressArea } from '@/components/create/long-press-area';
 import { GalleryScreen } from '@/components/gallery/gallery-screen';
 import { HomeScreen } from '@/components/home/home-screen';
+import { TabBar } from '@/components/home/tab-bar';
 import { LevelScreen } from '@/components/levels/level-screen';
+import { LevelUpOverlay } from '@/components/levels/level-up-overlay';
 import { LevelsScreen } from '@/components/levels/levels-screen';
 import { LessonScreen } from '@/components/practice/lesson-screen';
 import { MySentencesScreen } from '@/components/sentences/my-sentences-screen';
@@ -34,7 +35,7 @@ const SAMPLE = 'The quick brown fox jumps.';
 const STEPS: Step[] = [
   () => <Picture name="pencil" size={0} />,
   () => void ALL_WORDS,
-  () => void [HomeTabs, HomeScreen, BottomTabView, BottomTabBar],
+  () => void [HomeTabs, HomeScreen, TabBar, LevelUpOverlay],
   () => <ProgressBar label={SAMPLE} fraction={0} />,
   () => void useSharedValue,
   () => (

@@ -1,11 +1,10 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { NavigationState } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
 import { Box } from '@/components/ui/base/box';
-import { KeptScreen } from '@/components/ui/base/kept-screen';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { surfaces } from '@/components/ui/surfaces';
 import { Tappable } from '@/components/ui/tappable';
@@ -19,9 +18,12 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   Gallery: 'images',
 };
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export type TabBarProps = { state: NavigationState; navigation: { navigate: (name: string) => void } };
+
+export function TabBar({ state, navigation }: TabBarProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
   return (
-    <Box style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <Box style={[styles.bar, { paddingBottom: bottom }]}>
       <Box role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name }, index) => (
           <Tappable
@@ -46,10 +48,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       </Box>
     </Box>
   );
-}
-
-export function TabScene({ children }: { children: ReactNode }): ReactElement {
-  return <KeptScreen isInView={useIsFocused()}>{children}</KeptScreen>;
 }
 
 const styles = StyleSheet.create({
