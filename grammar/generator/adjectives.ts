@@ -38,15 +38,16 @@ function hasAPoint(adjective: Adjective, noun: Noun, role: Role, draft: Draft): 
 }
 
 function suitsSubject(adjective: Adjective, noun: Noun, { verb, use }: Draft): boolean {
+  // What a thing is like has nothing to do with what it does: "The green vans honked".
+  if (!isA(noun, 'LIVING')) return false;
   const deeds = deedsOf(adjective);
-  // A state explains what is done to its owner (washed the muddy dog), not what the owner does.
-  if (deeds) return isA(noun, 'LIVING') && adjective.order === 'opinion' && deeds.includes(verb.lemma);
+  if (deeds) return deeds.includes(verb.lemma);
   if (isA(noun, 'HUMAN')) {
     const suitsTheYoung = isIn('plain', verb) || !use.subjects.includes('PERSON');
-    return ['little', 'young'].includes(adjective.lemma) && suitsTheYoung && !isIn('involuntary', verb);
+    return adjective.lemma === 'little' && suitsTheYoung && !isIn('involuntary', verb);
   }
-  // A thing's looks have nothing to do with what it does: "The green vans honked".
-  return isA(noun, 'LIVING') && !use.objects && LOOKS.includes(adjective.order);
+  // With an object to think of, a color is beside the point: "The brown goat wanted an apple".
+  return use.objects ? adjective.order === 'size' : LOOKS.includes(adjective.order);
 }
 
 function suitsObject(adjective: Adjective, noun: Noun, { verb, plan }: Draft): boolean {

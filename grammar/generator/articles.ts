@@ -1,7 +1,7 @@
 /** The article and number that sound natural for a noun where it stands. */
 import type { GrammaticalNumber, Noun } from '@/grammar/entries';
 import type { Draft, Role } from '@/grammar/generator/draft';
-import { isIn } from '@/grammar/generator/sense';
+import { isIn, type VerbGroup } from '@/grammar/generator/sense';
 import { wordFor } from '@/grammar/lexicon';
 import { hasBothNumbers } from '@/grammar/phrases';
 import { pick } from '@/grammar/random';
@@ -18,26 +18,9 @@ const MANY: NounForm = { number: 'pl' };
 
 const COME_IN_NUMBERS = ['LIVING', 'HANDHELD', 'PLANT', 'VEHICLE', 'FRUIT', 'SEVERAL', '-GROUP', '-BABY', '-GADGET'];
 const UNKNOWN = ['UNKNOWN', 'RELATION'];
+const TAKE_ANY: VerbGroup[] = ['wantsAny', 'bringsNew', 'inBulk', 'attitude'];
 /** "Played the flute", "watched the clown". */
 const NEVER_EITHER = ['HUMAN', 'INSTRUMENT'];
-/** Several doers each have their own. */
-const ONE_EACH = [
-  'CLOTHES',
-  'ACCESSORY',
-  'FRUIT',
-  'SEVERAL',
-  'bike',
-  'bicycle',
-  'scooter',
-  'nap',
-  'umbrella',
-  'POCKET_THING',
-  'lollipop',
-  'spoon',
-  'straw',
-  'DRINK',
-  '-ball',
-];
 /** "A picture of a castle", but "a map of the town". */
 const DEPICTED = ['LIVING', 'VEHICLE', 'FLOWER', 'castle', 'lighthouse'];
 /** After a preposition, anything else is part of the scene and so already known: "on the bus", "to the collie". */
@@ -62,18 +45,14 @@ function subjectForms(noun: Noun, { level, use, plan }: Draft): NounForm[] {
   return mayBeNew ? [THE, THE, THE, A, THE_MANY, THE_MANY] : [THE, THE, THE_MANY];
 }
 
-function objectForms(noun: Noun, { verb, plan }: Draft, { doers, isJudged }: Setting): NounForm[] {
+function objectForms(noun: Noun, { verb }: Draft, { doers, isJudged }: Setting): NounForm[] {
   if (isIn('inBulk', verb)) return [MANY];
-  if (doers === 'pl' && isIn('oneAtATime', verb)) return [THE_MANY];
-  if (isIn('attitude', verb))
-    return plan.tense !== 'future' && selects(['SEVERAL', 'FRUIT', 'ANIMAL'], noun) ? [THE, MANY] : [THE];
+  if (isIn('attitude', verb)) return selects(['SEVERAL', 'FRUIT', 'ANIMAL'], noun) ? [MANY] : [THE];
   // An opinion is news: "hummed a great song".
   const isNew = isIn('bringsNew', verb) || (isJudged && isIn('takesEither', verb));
-  const isBatch = isIn('inBatches', verb) && isA(noun, 'SEVERAL');
-  if (isBatch || (doers === 'pl' && selects(ONE_EACH, noun))) return isNew ? [MANY] : [THE_MANY];
-  if (selects(UNKNOWN, noun)) return [A];
-  const one = isNew ? [A, A] : isIn('takesEither', verb) && !selects(NEVER_EITHER, noun) ? [THE, A] : [THE, THE];
-  return isA(noun, 'SEVERAL') && !isIn('oneAtATime', verb) ? [...one, isNew ? MANY : THE_MANY] : one;
+  if (isA(noun, 'SEVERAL') && (doers === 'pl' || isIn('inBatches', verb))) return isNew ? [MANY] : [THE_MANY];
+  if (isNew || selects(UNKNOWN, noun)) return [A];
+  return isIn('takesEither', verb) && !selects(NEVER_EITHER, noun) ? [THE, A] : [THE];
 }
 
 function formsAfter(
@@ -98,7 +77,7 @@ export function pickForm(draft: Draft, noun: Noun, role: Role, setting: Setting)
     // "Wanted crackers", "a box of crackers".
     const isAny =
       typeof role === 'string'
-        ? role === 'object' && isIn('wantsAny', draft.verb)
+        ? role === 'object' && TAKE_ANY.some((group) => isIn(group, draft.verb))
         : role.after === 'of' && role.on === 'noun';
     return isAny ? MANY : THE_MANY;
   }

@@ -1,20 +1,29 @@
 /** Which phrases may hang on a noun, so that no sentence has a second natural tree. */
 import type { Noun, Preposition, Selection } from '@/grammar/entries';
 import type { Draft, Role } from '@/grammar/generator/draft';
-import { isIn } from '@/grammar/generator/sense';
+import { isIn, type VerbGroup } from '@/grammar/generator/sense';
+import { wordsIn } from '@/grammar/generator/word-choice';
 import { TOP_LEVEL } from '@/grammar/levels';
 import { wordsAt } from '@/grammar/lexicon';
 import { isA, selects } from '@/grammar/selection';
 
 export type Link = { preposition: Preposition; objects: Selection };
+type Host = 'subject' | 'object' | 'phrase';
 
 /** "A picture of a horse" holds together wherever it stands. */
 const BINDING = ['of', 'about'];
 const HOLDERS = ['CONTAINER', 'DISHWARE', 'bucket', 'tray'];
+const DESCRIBE_SUBJECT: VerbGroup[] = ['anywhere', 'onTheSpot', 'social'];
 
 /** "From" names a home, and so leaves its noun free to be anywhere. */
 export function tellsWhere({ place, lemma }: Preposition): boolean {
   return place === true && lemma !== 'from';
+}
+
+/** The noun phrases of a use that might take a phrase of their own. */
+export function hostsIn({ verb, use }: Pick<Draft, 'verb' | 'use'>): Host[] {
+  const hosts: Host[] = DESCRIBE_SUBJECT.some((group) => isIn(group, verb)) ? ['subject'] : [];
+  return isIn('topical', verb) || isIn('conveys', verb) ? [...hosts, use.objects ? 'object' : 'phrase'] : hosts;
 }
 
 function mayHang(preposition: Preposition, noun: Noun, role: Role, { verb, use, plan }: Draft): boolean {
@@ -25,17 +34,13 @@ function mayHang(preposition: Preposition, noun: Noun, role: Role, { verb, use, 
     if (isA(noun, 'PERSON') && (!isIn('social', verb) || plan.tense === 'future')) return false;
     // "The boy with the drum called the plumber" makes the drum seem to matter.
     if (isA(noun, 'PERSON') && use.objects) return false;
-    // A movie about whales may begin, but the topic of a book is nothing to its fitting in a bag.
-    if (preposition.lemma === 'about' && !isIn('foreseen', verb)) return false;
-    // The cat on the bed can yawn, but it cannot climb a tree.
-    if (tellsWhere(preposition))
-      return plan.tense !== 'future' && isIn('onTheSpot', verb) && use.phrases?.[preposition.lemma] !== undefined;
-    return !isA(noun, 'LIVING') || isIn('social', verb);
+    // The gift for Mom may arrive, but whom a cake is for is nothing to its baking.
+    if (!tellsWhere(preposition)) return isIn('social', verb);
+    // The cat on the bed can yawn or purr, but it cannot climb a tree.
+    return plan.tense !== 'future' && (isIn('anywhere', verb) || isIn('onTheSpot', verb));
   }
-  if (use.phrases?.[preposition.lemma]) return false;
-  if (preposition.lemma === 'about' && !isIn('topical', verb)) return false;
   // "Saw the cat on the bed" has two trees.
-  return BINDING.includes(preposition.lemma);
+  return BINDING.includes(preposition.lemma) && isIn('topical', verb) && !use.phrases?.[preposition.lemma];
 }
 
 const linksByNoun = new Map<Noun, Link[]>();
@@ -54,13 +59,17 @@ function allLinksOf(noun: Noun): Link[] {
 export function linksFor(draft: Draft, noun: Noun, role: Role): Link[] {
   if (noun.kind === 'proper' || noun.usedAsName || (typeof role === 'object' && role.on === 'noun')) return [];
   return allLinksOf(noun).filter(
-    ({ preposition }) => preposition.minLevel <= draft.level && mayHang(preposition, noun, role, draft),
+    ({ preposition, objects }) =>
+      preposition.minLevel <= draft.level &&
+      mayHang(preposition, noun, role, draft) &&
+      wordsIn('noun', objects, draft.level).some((place) => suitsTheDeed(draft, role, preposition, place)),
   );
 }
 
 /** A subject's place is one where the deed is done: "the dog on the rug snored", not "the dog at the gate snored". */
-export function suitsTheDeed({ use }: Draft, role: Role, preposition: Preposition, noun: Noun): boolean {
-  return role !== 'subject' || !tellsWhere(preposition) || selects(use.phrases?.[preposition.lemma] ?? [], noun);
+export function suitsTheDeed({ verb, use }: Draft, role: Role, preposition: Preposition, noun: Noun): boolean {
+  if (role !== 'subject' || !tellsWhere(preposition) || isIn('anywhere', verb)) return true;
+  return selects(use.phrases?.[preposition.lemma] ?? [], noun);
 }
 
 /** Whether a verb's phrase could be read as the object's: "fed the duck in the pond". */

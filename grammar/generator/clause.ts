@@ -1,6 +1,6 @@
 import type { GrammaticalNumber, Noun } from '@/grammar/entries';
 import { pickAdverb } from '@/grammar/generator/adverbs';
-import { couldHangOn, tellsWhere } from '@/grammar/generator/attachment';
+import { couldHangOn, hostsIn, tellsWhere } from '@/grammar/generator/attachment';
 import type { Draft } from '@/grammar/generator/draft';
 import { buildNounPhrase, buildPhrase } from '@/grammar/generator/noun-phrase';
 import { isIn } from '@/grammar/generator/sense';
@@ -10,9 +10,7 @@ import { pick } from '@/grammar/random';
 import { isA, selects } from '@/grammar/selection';
 import { childOf, phrase, slotWith, type TreeNode } from '@/grammar/tree';
 
-type Host = 'subject' | 'object' | 'phrase';
-
-const FOR_ONE = ['INSTRUMENT', 'HANDHELD', 'FOOD', 'HOOFED', '-BALL', '-READING'];
+const FOR_ONE = ['INSTRUMENT', 'HANDHELD', 'FOOD', 'DRINK', 'chair', 'stool', 'hammock', '-BALL', '-READING'];
 
 /** One try at a tree for a verb's use; undefined where the words ran out. */
 export function buildClause(draft: Draft): TreeNode | undefined {
@@ -23,7 +21,8 @@ export function buildClause(draft: Draft): TreeNode | undefined {
   if (!subject) return undefined;
   if (plan.tense === 'future' && !canBeForetold(draft, nounOf(subject))) return undefined;
   const doers = numberOf(subject);
-  if (doers === 'pl' && isIn('solitary', verb)) return undefined;
+  const isDoneAlone = use.objects ? !isIn('joint', verb) : isIn('solitary', verb);
+  if (doers === 'pl' && isDoneAlone) return undefined;
   const onSubject = prepositionOf(childOf(subject, 'PP'));
   const isSubjectPlaced = onSubject !== undefined && tellsWhere(onSubject);
 
@@ -31,7 +30,6 @@ export function buildClause(draft: Draft): TreeNode | undefined {
     use.objects &&
     buildNounPhrase(draft, { selection: use.objects, role: 'object', doers, withPhrase: host === 'object' });
   if (use.objects && !object) return undefined;
-  if (object && nounOf(subject) && doers === 'pl' && isForOne(object)) return undefined;
 
   // A second phrase would fight the subject's place or hat, and one after the object's own could hang on either.
   const hasRoom = !isSubjectPlaced && !(onSubject && isA(nounOf(subject), 'PERSON')) && host !== 'object';
@@ -43,6 +41,7 @@ export function buildClause(draft: Draft): TreeNode | undefined {
   const onVerb = hasRoom && wantsPhrase ? buildVerbsPhrase(draft, nounOf(object), doers, host === 'phrase') : undefined;
 
   if (use.alwaysPhrase && !onVerb) return undefined;
+  if (doers === 'pl' && [object, childOf(onVerb, 'NP')].some(isForOne)) return undefined;
 
   const needsAdverb = needsMore && !onVerb;
   const surroundings = {
@@ -64,15 +63,10 @@ function canBeForetold({ verb, plan }: Draft, doer: Noun | undefined): boolean {
   return isIn('foreseen', verb) && !plan.wants.has('progressive');
 }
 
-/** Several doers cannot share it: "The children played a cello". */
-function isForOne(object: TreeNode): boolean {
-  const noun = nounOf(object);
-  return noun !== undefined && noun.kind !== 'mass' && numberOf(object) === 'sg' && selects(FOR_ONE, noun);
-}
-
-function hostsIn({ use }: Draft): Host[] {
-  if (use.objects) return ['subject', 'object'];
-  return use.phrases ? ['subject', 'subject', 'phrase'] : ['subject'];
+/** Several doers cannot share it: "The children played a cello", "They drew with a crayon". */
+function isForOne(nounPhrase: TreeNode | undefined): boolean {
+  const noun = nounOf(nounPhrase);
+  return noun !== undefined && noun.kind !== 'mass' && numberOf(nounPhrase) === 'sg' && selects(FOR_ONE, noun);
 }
 
 function buildVerbsPhrase(

@@ -2,7 +2,7 @@ import type { Level } from '@/grammar/entries';
 import { generateSentence, type Wish } from '@/grammar/generator/generate';
 import { LEVEL_TABLE, LEVELS, LIMITS } from '@/grammar/levels';
 import { findWord, findWordIn } from '@/grammar/lexicon';
-import { adverbOf, nounOf, numberOf, prepositionOf } from '@/grammar/phrases';
+import { adverbOf, nounOf, numberOf, prepositionOf, verbOf } from '@/grammar/phrases';
 import { judge } from '@/grammar/rules/judge';
 import { seededRandom } from '@/grammar/seeded-random';
 import { isA, selects } from '@/grammar/selection';
@@ -58,6 +58,17 @@ describe.each(LEVELS)('at Level %i', (level) => {
 
   it('seldom repeats itself', () => {
     expect(new Set(sentences.map(textOf)).size).toBeGreaterThan(sentences.length * 0.9);
+  });
+
+  it('lets no verb crowd out the rest', () => {
+    const verbs = sentences.map(({ tree }) => verbOf(tree.children[1])?.lemma);
+    const isCommon = (verb?: string): boolean => shareOf(verbs, (each) => each === verb) > 0.04;
+    expect([...new Set(verbs)].filter(isCommon)).toEqual([]);
+  });
+
+  it('often tells of animals and storybook folk', () => {
+    const subjects = sentences.map(({ tree }) => nounOf(tree.children[0]));
+    expect(shareOf(subjects, (noun) => isA(noun, 'ANIMAL') || isA(noun, 'STORYFOLK'))).toBeGreaterThan(0.16);
   });
 
   it('uses no noun twice in a sentence', () => {
@@ -126,6 +137,11 @@ describe('Level 2', () => {
     expect(failing(played, (each) => /the (\w+ )*flute/.test(textOf(each)))).toEqual([]);
   });
 
+  it('gives no age to an animal that is drawn', () => {
+    const drawn = sample(2, 60, { structure: 'adjective', verb: 'verb-draw', noun: 'noun-lion' });
+    expect(failing(drawn, (each) => !holds(each, 'adjective-young'))).toEqual([]);
+  });
+
   it('never pairs two adjectives of one kind', () => {
     const pairs = sentences
       .flatMap((each) => nodesIn(each, 'NP'))
@@ -151,6 +167,40 @@ describe('prepositional phrases', () => {
     const places = snoring.map(({ tree }) => nounOf(childOf(childOf(tree.children[0], 'PP'), 'NP'))?.lemma);
     expect(places).toContain('sofa');
     expect(places).not.toContain('gate');
+  });
+
+  it('do not say whom a subject is for while it bakes', () => {
+    const baking = sample(3, 40, { structure: 'nounPhrasePP', verb: 'verb-bake', noun: 'noun-cake' });
+    expect(failing(baking, (each) => !textOf(each).startsWith('The cake for'))).toEqual([]);
+  });
+});
+
+describe('number', () => {
+  const hasOneDoer: Test = ({ tree }) => numberOf(tree.children[0]) === 'sg';
+
+  it.each([
+    ['pass', 'salt'],
+    ['bite', 'sandwich'],
+    ['fetch', 'newspaper'],
+    ['open', 'key'],
+    ['draw', 'crayon'],
+    ['play', 'cello'],
+  ])('lets only one doer %s when there is one %s', (verb, noun) => {
+    const sentences = sample(4, 80, { verb: `verb-${verb}`, noun: `noun-${noun}` });
+    expect(failing(sentences, (each) => hasOneDoer(each) || !holds(each, `noun-${noun}`))).toEqual([]);
+  });
+
+  it('lets several doers work on one big thing', () => {
+    expect(failing(sample(2, 80, { verb: 'verb-build', noun: 'noun-sandcastle' }), hasOneDoer)).not.toEqual([]);
+  });
+
+  it('gives one doer several objects only where they come in a batch', () => {
+    const objectsOf = (verb: string, noun: string): unknown[] =>
+      sample(2, 40, { verb, noun })
+        .filter(hasOneDoer)
+        .map(({ tree }) => numberOf(childOf(tree.children[1], 'NP')));
+    expect(new Set(objectsOf('verb-finish', 'noun-book'))).toEqual(new Set(['sg']));
+    expect(new Set(objectsOf('verb-bake', 'noun-cookie'))).toEqual(new Set(['pl']));
   });
 });
 

@@ -13,10 +13,8 @@ import {
 } from '@/grammar/generator/verb-choice';
 import type { Structure } from '@/grammar/levels';
 import { findWordIn, wordsAt } from '@/grammar/lexicon';
-import { nounOf } from '@/grammar/phrases';
 import { chance, type Random } from '@/grammar/random';
-import { isA } from '@/grammar/selection';
-import { nodesOf, withIds, type TreeNode, type TreeSentence } from '@/grammar/tree';
+import { nodesOf, withIds, type TreeSentence } from '@/grammar/tree';
 
 /** `structure` must show in the sentence; the `noun` or `verb`, named by id, is used when it can be. */
 export type Wish = { structure?: Structure; noun?: string; verb?: string };
@@ -24,9 +22,6 @@ export type Wish = { structure?: Structure; noun?: string; verb?: string };
 const TRIES_PER_WISH = 40;
 /** Only a lexicon that has lost its words gets this far. */
 const MOST_TRIES = 5000;
-/** Most verbs suit people, so only this share of the sentences about them is kept. */
-const PEOPLE_KEPT: Record<Level, number> = { 1: 0.6, 2: 0.55, 3: 0.8, 4: 0.65 };
-
 /** "The rabbit walked" is a Level 1 sentence in another tense, so later levels keep few like it. */
 const BARE_KEPT = 0.08;
 
@@ -90,10 +85,5 @@ function shareKept({ tree }: TreeSentence, { verb }: VerbChoice, level: Level): 
   const endsAtVerb = level > 1 && tree.children[1].children.length === 1;
   if (endsAtVerb && isIn('thinAlone', verb)) return 0;
   const isBare = endsAtVerb && !nodesOf(tree).some(({ type }) => type === 'Adj' || type === 'PP');
-  return (isAboutPeople(tree) ? PEOPLE_KEPT[level] : 1) * (isBare ? BARE_KEPT : 1);
-}
-
-function isAboutPeople(tree: TreeNode): boolean {
-  const subject = nounOf(tree.children[0]);
-  return !subject || isA(subject, 'HUMAN');
+  return isBare ? BARE_KEPT : 1;
 }

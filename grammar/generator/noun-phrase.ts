@@ -25,7 +25,7 @@ export type NounPhraseOrder = {
 const PRONOUN_SHARE = { subject: 0.85, other: 0.5 };
 const ADJECTIVE_SHARE = 0.6;
 /** Where fewer nouns than this can take a phrase, most tries are dropped, or "The movie about…" would keep coming back. */
-const AMPLE_HOSTS = 8;
+const AMPLE_HOSTS = 12;
 const ANY_CHILD = ['boy', 'girl', 'child'];
 
 /** Undefined where the lexicon has no words for it. */
@@ -38,23 +38,15 @@ export function buildNounPhrase(draft: Draft, order: NounPhraseOrder): TreeNode 
   const pronoun = mayBePronoun && chance(random, pronounShare) && pickPronoun(draft, selection);
   if (pronoun) return phrase('NP', [slotWith(pronoun)]);
 
-  const canHost = (candidate: Noun): boolean => linksFor(draft, candidate, role).length > 0;
-  if (
-    withPhrase &&
-    typeof role === 'string' &&
-    !chance(random, wordsIn('noun', selection, draft.level).filter(canHost).length / AMPLE_HOSTS)
-  )
+  const fits = (candidate: Noun): boolean =>
+    (suits?.(candidate) ?? true) &&
+    (selection.includes(candidate.lemma) || belongsUnnamed(draft, candidate, order)) &&
+    !(role === 'object' && candidate.kind === 'mass' && isIn('wantsAny', draft.verb)) &&
+    (!withPhrase || linksFor(draft, candidate, role).length > 0);
+  if (withPhrase && !chance(random, wordsIn('noun', selection, draft.level).filter(fits).length / AMPLE_HOSTS))
     return undefined;
 
-  const noun = pickNoun(
-    draft,
-    selection,
-    (candidate) =>
-      (suits?.(candidate) ?? true) &&
-      (selection.includes(candidate.lemma) || belongsUnnamed(draft, candidate, order)) &&
-      !(role === 'object' && candidate.kind === 'mass' && isIn('wantsAny', draft.verb)) &&
-      (!withPhrase || canHost(candidate)),
-  );
+  const noun = pickNoun(draft, selection, fits);
   if (!noun) return undefined;
   if (!withPhrase && goesBare(draft, noun, role)) return phrase('NP', [slotWith(noun, 'sg')]);
 

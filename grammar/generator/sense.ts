@@ -7,14 +7,16 @@ export type VerbGroup = keyof typeof sense.verbs;
 
 const STEM_LENGTH = 3;
 const TOPICS: string[][] = Object.values(sense.topics);
+const GROUPS = new Map(Object.entries(sense.verbs).map(([group, { lemmas }]) => [group, new Set(lemmas)]));
+const DEEDS = new Map(sense.motives.flatMap(({ adjectives, verbs }) => adjectives.map((lemma) => [lemma, verbs])));
 
 export function isIn(group: VerbGroup, verb: Verb): boolean {
-  return sense.verbs[group].lemmas.includes(verb.lemma);
+  return GROUPS.get(group)?.has(verb.lemma) ?? false;
 }
 
 /** The verbs that a trait gives a reason for: the thirsty dog drinks. Undefined for an adjective that is no trait. */
 export function deedsOf({ lemma }: Pick<Adjective, 'lemma'>): string[] | undefined {
-  return sense.motives.find(({ adjectives }) => adjectives.includes(lemma))?.verbs;
+  return DEEDS.get(lemma);
 }
 
 /**

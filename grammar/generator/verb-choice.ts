@@ -1,11 +1,12 @@
 import type { Level, Noun, Selection, Verb, VerbUse } from '@/grammar/entries';
+import { hostsIn } from '@/grammar/generator/attachment';
 import type { Plan } from '@/grammar/generator/plan';
 import { isIn } from '@/grammar/generator/sense';
 import { levelWeight, wordsIn } from '@/grammar/generator/word-choice';
 import { allows, type Structure } from '@/grammar/levels';
 import { wordsAt } from '@/grammar/lexicon';
 import { chance, pick, pickWeighted, type Random } from '@/grammar/random';
-import { selects } from '@/grammar/selection';
+import { isA, selects } from '@/grammar/selection';
 
 export type VerbChoice = { verb: Verb; use: VerbUse };
 
@@ -13,11 +14,10 @@ export type VerbChoice = { verb: Verb; use: VerbUse };
 const HANDFUL = 8;
 /** How much likelier a use is when it has an object just as the plan does. */
 const MATCH_WEIGHT = 4;
-const AMPLE_VARIETY: Record<Level, number> = { 1: 70, 2: 200, 3: 150, 4: 80 };
-/** A use that allows anybody seldom gets one of these, so they add nothing to its variety. */
-const STRANGERS = ['ROLE', 'WORKER', 'PARTICULAR'];
-/** Longer sentences vary by their other words. */
-const LEAST_KEPT: Record<Level, number> = { 1: 0.025, 2: 0.04, 3: 0.1, 4: 0.2 };
+/** A use whose nouns combine in this many ways is worth a verb's whole share of the sentences. */
+const AMPLE_VARIETY: Record<Level, number> = { 1: 20, 2: 80, 3: 55, 4: 30 };
+/** "Mia sips the tea" and "Ben sips the tea" read as one sentence, so all the names count as this many nouns. */
+const ANYBODY_COUNTS = 4;
 
 function takesTense(verb: Verb, { tense, wants }: Plan): boolean {
   if (isIn('mishap', verb)) return tense === 'past' && !wants.has('progressive');
@@ -31,7 +31,8 @@ function isOffered(use: VerbUse, level: Level): boolean {
   return !use.alwaysPhrase || allows(level, 'verbPhrasePP');
 }
 
-function canShow(use: VerbUse, focus: Structure): boolean {
+function canShow({ verb, use }: VerbChoice, focus: Structure): boolean {
+  if (focus === 'nounPhrasePP') return hostsIn({ verb, use }).length > 0;
   if (focus === 'object') return use.objects !== undefined;
   if (focus === 'verbPhrasePP') return use.phrases !== undefined;
   return focus !== 'adverb' || use.adverbs !== undefined;
@@ -49,26 +50,35 @@ export function someChoices(level: Level, random: Random): VerbChoice[] {
   return choicesAmong(verbs, level);
 }
 
-const varieties = new Map<VerbUse, Partial<Record<Level, number>>>();
-
 /** About how many ways a use's nouns combine at a level. */
 function varietyOf({ verb, use }: VerbChoice, level: Level): number {
-  const takesStrangers = level === 1 && isIn('plain', verb);
-  const count = (nouns: Selection): number =>
-    wordsIn('noun', nouns, level).filter(
-      (noun) => takesStrangers || nouns.includes(noun.lemma) || !selects(STRANGERS, noun),
-    ).length;
+  // Level 1 has no names, and gives a plain deed to people of every kind.
+  const countsEverybody = level === 1 && isIn('plain', verb);
+  const count = (selection: Selection): number => {
+    const nouns = wordsIn('noun', selection, level);
+    const distinct = nouns.filter((noun) => countsEverybody || !isA(noun, 'PERSON') || selection.includes(noun.lemma));
+    return Math.min(nouns.length, distinct.length + ANYBODY_COUNTS);
+  };
   const phrases = allows(level, 'verbPhrasePP') ? Object.values(use.phrases ?? {}) : [];
   const endings = phrases.reduce((sum, nouns) => sum + count(nouns), use.alwaysPhrase ? 0 : 1);
   return count(use.subjects) * (use.objects ? count(use.objects) : 1) * endings;
 }
 
+/** A use's part of its verb's share, which is no larger for a verb with many uses. */
+function shareOf(choice: VerbChoice, level: Level): number {
+  const worth = (each: VerbChoice): number => Math.min(1, varietyOf(each, level) / AMPLE_VARIETY[level]);
+  const total = choicesAmong([choice.verb], level).reduce((sum, each) => sum + worth(each), 0);
+  return worth(choice) / Math.max(1, total);
+}
+
+const shares = new Map<VerbUse, Partial<Record<Level, number>>>();
+
 /** Only cows moo, so a use with few nouns is often passed over, or its few sentences would keep coming back. */
 export function isPassedOver(choice: VerbChoice, level: Level, random: Random): boolean {
-  const byLevel = varieties.get(choice.use) ?? {};
-  varieties.set(choice.use, byLevel);
-  byLevel[level] ??= varietyOf(choice, level);
-  return !chance(random, LEAST_KEPT[level] + byLevel[level] / AMPLE_VARIETY[level]);
+  const byLevel = shares.get(choice.use) ?? {};
+  shares.set(choice.use, byLevel);
+  byLevel[level] ??= shareOf(choice, level);
+  return !chance(random, byLevel[level]);
 }
 
 export function hasRoomFor({ use }: VerbChoice, noun: Noun): boolean {
@@ -76,7 +86,7 @@ export function hasRoomFor({ use }: VerbChoice, noun: Noun): boolean {
 }
 
 export function pickChoice(choices: VerbChoice[], level: Level, random: Random, plan: Plan): VerbChoice | undefined {
-  const fitting = choices.filter(({ verb, use }) => takesTense(verb, plan) && canShow(use, plan.focus));
+  const fitting = choices.filter((choice) => takesTense(choice.verb, plan) && canShow(choice, plan.focus));
   return pickWeighted(random, fitting, ({ verb, use }) => {
     const matches = Boolean(use.objects) === plan.wants.has('object');
     return levelWeight(verb, level) * (matches ? MATCH_WEIGHT : 1);

@@ -1,11 +1,12 @@
 import type { Adverb, Entry, EntryOf, Level, Noun, Selection } from '@/grammar/entries';
 import type { Draft } from '@/grammar/generator/draft';
-import { wordsAt } from '@/grammar/lexicon';
+import { TOP_LEVEL } from '@/grammar/levels';
+import { findWordIn, wordId, wordsAt } from '@/grammar/lexicon';
 import { pickWeighted } from '@/grammar/random';
 import { isA, selects } from '@/grammar/selection';
 
 /** By how many levels a word lies below the sentence, so that each level reads harder than the last. */
-const WEIGHT_BY_LEVELS_BELOW = [5, 1.7, 0.6, 0.3];
+const WEIGHT_BY_LEVELS_BELOW = [5, 2.2, 1, 0.55];
 /** A word that a selection names outright is its most typical member. */
 const NAMED_WEIGHT = 4;
 /** Grown-ups far outnumber children in the lexicon, and would otherwise fill the sentences. */
@@ -14,13 +15,27 @@ const GROWN_UP_WEIGHT = 0.35;
 const STRANGER_WEIGHT = 0.07;
 const NAME_WEIGHT = 1.5;
 
+const members = new Map<string, (Noun | Adverb)[]>();
 const pools = new Map<Selection, Partial<Record<Level, (Noun | Adverb)[]>>>();
+
+/** The word or the class that one term of a selection names. */
+function wordsNamed(category: 'noun' | 'adverb', term: string): (Noun | Adverb)[] {
+  const id = wordId(category, term);
+  const word = findWordIn(category, id);
+  if (word) return [word];
+  const words = members.get(id) ?? wordsAt(category, TOP_LEVEL).filter((each) => isA(each, term));
+  members.set(id, words);
+  return words;
+}
 
 /** A selection's words at a level, worked out on first use so that the app starts with no tables to build. */
 export function wordsIn<C extends 'noun' | 'adverb'>(category: C, selection: Selection, level: Level): EntryOf<C>[] {
   const byLevel = pools.get(selection) ?? {};
-  pools.set(selection, byLevel);
-  byLevel[level] ??= wordsAt<'noun' | 'adverb'>(category, level).filter((word) => selects(selection, word));
+  if (!byLevel[level]) {
+    const named = selection.filter((term) => term[0] !== '-').flatMap((term) => wordsNamed(category, term));
+    byLevel[level] = [...new Set(named)].filter((word) => word.minLevel <= level && selects(selection, word));
+    pools.set(selection, byLevel);
+  }
   return byLevel[level] as EntryOf<C>[];
 }
 
