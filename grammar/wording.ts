@@ -2,15 +2,18 @@
 import type { Category, GrammaticalNumber, Pronoun, Verb } from '@/grammar/entries';
 import { findWord } from '@/grammar/lexicon';
 import {
+  countedPhrase,
   headOf,
   isUsedAsName,
   needsArticle,
   needsObject,
+  nounOf,
   numberOf,
   prepositionOf,
   pronounOf,
   verbOf,
 } from '@/grammar/phrases';
+import { isA } from '@/grammar/selection';
 import { categoryOf, childOf, isEmpty, type TreeNode, type TreeSentence } from '@/grammar/tree';
 
 /** Why a word has the form that it has. */
@@ -56,12 +59,7 @@ export function wordSentence(sentence: TreeSentence): Wording {
   const subjectPhrase = childOf(tree, 'NP');
   const verbPhrase = childOf(tree, 'VP');
   if (subjectPhrase) wordNounPhrase(tokens, subjectPhrase, tree, 'asListed');
-  if (verbPhrase) {
-    const headId = headOf(subjectPhrase)?.id;
-    const token = tokens.find(({ nodeId }) => nodeId === headId);
-    const subject = { token, pronoun: pronounOf(subjectPhrase), number: numberOf(subjectPhrase) };
-    wordVerbPhrase(tokens, verbPhrase, subject, sentence);
-  }
+  if (verbPhrase) wordVerbPhrase(tokens, verbPhrase, subjectOf(subjectPhrase, tokens), sentence);
   if (tokens.length === 0) return { text: '', tokens };
 
   tokens[0].text = capitalized(tokens[0].text);
@@ -73,6 +71,17 @@ export function capitalized(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+function subjectOf(nounPhrase: TreeNode | undefined, tokens: Token[]): Subject {
+  const counted = nounPhrase && countedPhrase(nounPhrase);
+  const headId = headOf(counted)?.id;
+  const isManyOfYou = counted !== nounPhrase && pronounOf(counted)?.person === 2;
+  return {
+    token: tokens.find(({ nodeId }) => nodeId === headId),
+    pronoun: pronounOf(nounPhrase),
+    number: isManyOfYou ? 'pl' : numberOf(counted),
+  };
+}
+
 function tokenFor(slot: TreeNode, reason: FormReason = 'asListed', text?: string, cause?: Token): Token {
   const lemma = findWord(slot.lexId)?.lemma;
   const category = categoryOf(slot);
@@ -82,11 +91,19 @@ function tokenFor(slot: TreeNode, reason: FormReason = 'asListed', text?: string
 
 type PronounCase = 'asListed' | 'objectCase' | 'reflexive';
 
-function wordNounPhrase(tokens: Token[], nounPhrase: TreeNode, parent: TreeNode, pronounCase: PronounCase): void {
+/** `self` is the subject, where its pronoun can mean nobody else: I drew a picture of myself. */
+function wordNounPhrase(
+  tokens: Token[],
+  nounPhrase: TreeNode,
+  parent: TreeNode,
+  pronounCase: PronounCase,
+  self?: Pronoun,
+): void {
   let article: Token | undefined;
   for (const child of nounPhrase.children) {
     if (child.type === 'PP') {
-      wordPrepositionalPhrase(tokens, child, 'objectCase');
+      const reflects = isSelf(childOf(child, 'NP'), self) && tellsWhatItShows(child, nounPhrase);
+      wordPrepositionalPhrase(tokens, child, reflects ? 'reflexive' : 'objectCase', self);
       continue;
     }
     const word = findWord(child.lexId);
@@ -113,32 +130,46 @@ function wordNounPhrase(tokens: Token[], nounPhrase: TreeNode, parent: TreeNode,
   }
 }
 
-function wordPrepositionalPhrase(tokens: Token[], prepositionalPhrase: TreeNode, pronounCase: PronounCase): void {
+function wordPrepositionalPhrase(
+  tokens: Token[],
+  prepositionalPhrase: TreeNode,
+  pronounCase: PronounCase,
+  self?: Pronoun,
+): void {
   if (isEmpty(prepositionalPhrase)) return;
   for (const child of prepositionalPhrase.children) {
-    if (child.type === 'NP') wordNounPhrase(tokens, child, prepositionalPhrase, pronounCase);
+    if (child.type === 'NP') wordNounPhrase(tokens, child, prepositionalPhrase, pronounCase, self);
     else tokens.push(tokenFor(child));
   }
 }
 
 function wordVerbPhrase(tokens: Token[], verbPhrase: TreeNode, subject: Subject, sentence: TreeSentence): void {
   // "He sees him" may mean someone else, but "I see me" cannot.
-  const isSubject = (nounPhrase: TreeNode | undefined): boolean =>
-    subject.pronoun !== undefined && subject.pronoun.person < 3 && pronounOf(nounPhrase) === subject.pronoun;
+  const self = subject.pronoun && subject.pronoun.person < 3 ? subject.pronoun : undefined;
 
   for (const child of verbPhrase.children) {
     if (child.type === 'V') {
       wordVerb(tokens, child, verbOf(verbPhrase), subject, sentence);
     } else if (child.type === 'PP') {
-      const reflects = isSubject(childOf(child, 'NP')) && takesReflexive(child, verbPhrase);
-      wordPrepositionalPhrase(tokens, child, reflects ? 'reflexive' : 'objectCase');
+      const reflects = isSelf(childOf(child, 'NP'), self) && takesReflexive(child, verbPhrase);
+      wordPrepositionalPhrase(tokens, child, reflects ? 'reflexive' : 'objectCase', self);
     } else if (child.type === 'NP') {
       if (isEmpty(child) && !needsObject(verbPhrase)) continue;
-      wordNounPhrase(tokens, child, verbPhrase, isSubject(child) ? 'reflexive' : 'objectCase');
+      wordNounPhrase(tokens, child, verbPhrase, isSelf(child, self) ? 'reflexive' : 'objectCase', self);
     } else if (child.lexId !== null) {
       tokens.push(tokenFor(child));
     }
   }
+}
+
+function isSelf(nounPhrase: TreeNode | undefined, self: Pronoun | undefined): boolean {
+  return self !== undefined && pronounOf(nounPhrase) === self;
+}
+
+/** A picture of me or a story about me, but not the front of me. */
+function tellsWhatItShows(prepositionalPhrase: TreeNode, nounPhrase: TreeNode): boolean {
+  const preposition = prepositionOf(prepositionalPhrase)?.lemma;
+  return preposition === 'about' || (preposition === 'of' && isA(nounOf(nounPhrase), 'ARTWORK'));
 }
 
 function takesReflexive(prepositionalPhrase: TreeNode, verbPhrase: TreeNode): boolean {
