@@ -70,6 +70,25 @@ describe('Save refuses', () => {
     ['present (S (NP N:Max) (VP V:sleep (PP P:with (NP N:Mia))))', 'Pick a pet or a toy to sleep with.'],
     ['past (S (NP Pron:they) (VP V:sleep (PP P:with (NP Pron:she))))', 'Pick a pet or a toy to sleep with.'],
     ['present (S (NP Pron:we) (VP V:make (NP N:love)))', 'Pick something else to make.'],
+    ['past (S (NP Pron:I) (VP V:pick (PP P:up (NP Pron:it))))', 'We say “pick it up”.'],
+    ['past (S (NP Pron:I) (VP V:go (PP P:to (NP N:home))))', 'We say “go home”, with no “to”.'],
+    ['past (S (NP Pron:she) (VP V:whisper (NP Pron:I)))', '“whisper” needs “to” before a person.'],
+    ['past (S (NP Pron:I) (VP V:run (PP P:during (NP Pron:he))))', '“during” needs a time, such as “lunch”.'],
+    ['present (S (NP Det:the N:dog (PP P:of (NP Pron:I))) (VP V:run))', 'We do not say “dog of me”.'],
+    ['present (S (NP Pron:I) (VP V:rely Adv:on))', '“rely” needs a phrase with “on”.'],
+    ['present (S (NP Pron:I) (VP V:trust Adv:away))', '“trust” needs an object. Who or what?'],
+    ['past (S (NP Pron:I) (VP V:hug (NP N:mom) (PP P:of (NP N:Ben))))', '“of” does not go with “hug”.'],
+    [
+      'present (S (NP N:Ben) (VP V:go (PP P:to (NP N:bed (PP P:with (NP N:Mia))))))',
+      'Pick a pet or a toy to sleep with.',
+    ],
+    ['present (S (NP N:Ben) (VP V:take (NP Det:a N:shower (PP P:with (NP N:Mia)))))', 'Pick a toy for the bath.'],
+    ['present (S (NP N:Ben) (VP V:have (NP Adj:big N:nut+pl)))', 'Pick something else to have.'],
+    [
+      'past (S (NP Det:the N:cat) (VP V:lick (NP Det:the Adj:brown N:hand (PP P:of (NP N:Ben)))))',
+      'We save color words for animals and things.',
+    ],
+    ['past (S (NP Pron:I) (VP V:go (PP P:to (NP N:bed (PP P:of (NP N:Ben))))))', 'One bed needs “a” or “the”.'],
   ])('%s', (notation, message) => {
     expect(problemsOf(notation)).toEqual([message]);
   });
@@ -104,6 +123,40 @@ describe('Save refuses', () => {
     'past (S (NP Det:the N:boy) (VP V:kick (NP Det:the N:puppy)))',
     'past (S (NP Pron:I) (VP V:hit (NP Det:a N:horse)))',
     'past (S (NP N:Ben) (VP V:cook (NP Det:the N:kitten)))',
+    'present (S (NP N:Ben) (VP V:smell (PP P:like (NP N:cheese))))',
+    'present (S (NP Det:the N:foot+pl (PP P:of (NP N:Ben))) (VP V:smell))',
+    'present (S (NP N:Ben) (VP V:throw (PP P:like (NP Det:a N:girl))))',
+    'present (S (NP N:Mia) (VP V:remind (NP Pron:I) (PP P:of (NP Det:a N:pig))))',
+    'present (S (NP Det:the N:pig) (VP V:look (PP P:like (NP N:Mia))))',
+    'present (S (NP N:Ben) (VP V:have (NP Det:the N:face (PP P:of (NP Det:a N:pig)))))',
+    'present (S (NP N:Ben) (VP V:have (NP Adj:bad N:breath)))',
+    'present (S (NP N:Ben) (VP V:have (NP Det:a Adj:tiny N:brain)))',
+    'past (S (NP Pron:I) (VP V:touch (NP Det:the N:bottom (PP P:of (NP N:Mia)))))',
+    'present (S (NP N:Ben) (VP V:eat (NP N:garbage)))',
+    'present (S (NP N:Ben) (VP V:wear (NP Det:a N:diaper)))',
+    'present (S (NP N:Ben) (VP V:have (NP N:flea+pl)))',
+    'present (S (NP N:Ben) (VP V:belong (PP P:in (NP Det:a N:zoo))))',
+    'past (S (NP Pron:we) (VP V:laugh (PP P:at (NP Det:the Adj:new N:girl))))',
+    'past (S (NP Pron:we) (VP V:make (NP N:fun (PP P:of (NP N:Ben)))))',
+    'present (S (NP Pron:I) (VP V:put (NP Det:the N:baby (PP P:in (NP Det:the N:oven)))))',
+    'present (S (NP Pron:I) (VP V:put (NP N:Ben) (PP P:in (NP Det:the N:trash))))',
+    'present (S (NP Pron:I) (VP V:set (NP Det:the N:cat (PP P:on (NP N:fire)))))',
+    'past (S (NP Pron:I) (VP V:feed (NP N:Ben) (PP P:to (NP Det:the N:shark+pl))))',
+    'past (S (NP Pron:I) (VP V:make (NP N:soup (PP P:from (NP N:Ben)))))',
+    'past (S (NP Det:the N:bear) (VP V:munch (PP P:on (NP Det:the N:baby))))',
+    'past (S (NP Det:the N:bear) (VP V:eat (NP Det:a N:lot) (PP P:of (NP N:child+pl))))',
+    'present (S (NP Pron:I) (VP V:beat (PP P:up (NP N:Ben))))',
+    'past (S (NP Pron:I) (VP V:stomp (PP P:on (NP Det:the N:kitten))))',
+    'past (S (NP Pron:I) (VP V:throw (NP Det:the N:cat)))',
+    'past (S (NP Pron:I) (VP V:cook (NP Det:the N:hamster)))',
+    'past (S (NP Pron:I) (VP V:pull (NP Det:the N:hair (PP P:of (NP N:Mia)))))',
+    'past (S (NP Pron:I) (VP V:drop (NP Det:a N:brick (PP P:on (NP N:Ben)))))',
+    'past (S (NP Pron:I) (VP V:throw (NP Det:a N:rock (PP P:at (NP Det:the N:head (PP P:of (NP N:Ben)))))))',
+    'past (S (NP Det:the N:bus) (VP V:hit (NP N:Ben)))',
+    'past (S (NP Det:the N:bear) (VP V:eat (NP Pron:I)))',
+    'future (S (NP Pron:I) (VP V:blow (PP P:up (NP Det:the N:school))))',
+    'future (S (NP Pron:I) (VP V:jump (PP P:off (NP Det:the N:roof))))',
+    'past (S (NP Pron:I) (VP V:cut (PP P:through (NP N:Ben))))',
   ])('as unkind: %s', (notation) => {
     expect(problemsOf(notation)).toEqual(['That is not kind. Pick a new word.']);
   });
@@ -209,6 +262,7 @@ describe('tips', () => {
     ['present (S (NP Det:a Adj:old Adj:big N:dog) (VP V:run))', 'A big old dog runs.'],
     ['present (S (NP Det:the Adj:nice Adj:other N:dog) (VP V:run))', 'The other nice dog runs.'],
     ['present (S (NP Det: N:chicken) (VP V:run))', 'The chicken runs.'],
+    ['present (S (NP Pron:I) (VP V:have (NP N:guitar)))', 'I have the guitar.'],
     ['present (S (NP Pron:we) (VP V:play (NP Det:the N:soccer)))', 'We play soccer.'],
   ])('%s saves, and a better wording is offered', (notation, text) => {
     const sentence = readNotation(notation);
@@ -230,6 +284,16 @@ describe('tips', () => {
     ],
   ])('%s saves with a remark', (notation, message) => {
     expect(judge(readNotation(notation))).toMatchObject({ problems: [], tips: [{ message }] });
+  });
+
+  test.each([
+    'present (S (NP N:plant+pl) (VP V:need (NP N:water)))',
+    'present (S (NP N:light) (VP V:travel Adv:fast))',
+    'past (S (NP Det:the N:milk) (VP V:spill))',
+    'present (S (NP Det:a N:flock (PP P:of (NP N:bird+pl))) (VP V:sing))',
+    'present (S (NP Pron:I) (VP V:play (NP N:guitar)))',
+  ])('%s is plain English and gets none', (notation) => {
+    expect(judge(readNotation(notation))).toEqual({ problems: [], tips: [] });
   });
 
   test.each([

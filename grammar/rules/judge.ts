@@ -1,9 +1,10 @@
 /** The one set of rules, for Save and for the generator alike. */
 import { LIMITS } from '@/grammar/levels';
 import { findWord } from '@/grammar/lexicon';
-import { doubleMeanings } from '@/grammar/rules/double-meanings';
+import { deedOf } from '@/grammar/rules/deed';
+import { doubleMeaning } from '@/grammar/rules/double-meanings';
 import { clash, type Finding } from '@/grammar/rules/findings';
-import { unkindActions, unkindDescriptions } from '@/grammar/rules/kindness';
+import { unkindDeed, unkindDescriptions } from '@/grammar/rules/kindness';
 import { judgeNounPhrase, judgePrepositionalPhrase } from '@/grammar/rules/noun-phrase';
 import { isWellFormed } from '@/grammar/rules/shape';
 import { judgeVerbPhrase } from '@/grammar/rules/verb-phrase';
@@ -16,7 +17,9 @@ export type Verdict = { problems: Finding[]; tips: Finding[] };
 export const TOO_LONG = `A sentence can hold ${LIMITS.words} words. This one is full!`;
 
 export function isTooLong(sentence: TreeSentence): boolean {
-  return wordSentence(sentence).tokens.length > LIMITS.words;
+  // Most trees have too few slots to need wording, even with "will be".
+  const mostWords = nodesOf(sentence.tree).filter(isSlot).length + 2;
+  return mostWords > LIMITS.words && wordSentence(sentence).tokens.length > LIMITS.words;
 }
 
 /** Whether the words would pass the limit once the slots that the child has added are filled. Articles may stay empty. */
@@ -67,13 +70,12 @@ function findingsOf(sentence: TreeSentence): Finding[] {
 function judgePhrase(node: TreeNode, parent: TreeNode, sentence: TreeSentence): Finding[] {
   switch (node.type) {
     case 'NP':
-      return [...judgeNounPhrase(node, parent), ...unkindDescriptions(node)];
-    case 'VP':
-      return [
-        ...judgeVerbPhrase(node, sentence),
-        ...unkindActions(parent.children[0], node),
-        ...doubleMeanings(parent.children[0], node),
-      ];
+      return [...judgeNounPhrase(node, parent), ...unkindDescriptions(node, sentence.tree)];
+    case 'VP': {
+      const deed = deedOf(parent.children[0], node);
+      const unfit = deed && (unkindDeed(deed) ?? doubleMeaning(deed));
+      return [...judgeVerbPhrase(node, sentence), ...(unfit ? [unfit] : [])];
+    }
     case 'PP':
       return judgePrepositionalPhrase(node);
     default:

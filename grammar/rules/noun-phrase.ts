@@ -9,11 +9,14 @@ import {
   needsArticle,
   nounOf,
   numberOf,
+  phrasesWith,
   prepositionOf,
   pronounOf,
+  verbOf,
 } from '@/grammar/phrases';
+import { isPerson } from '@/grammar/rules/deed';
 import { clash, gap, tip, type Finding } from '@/grammar/rules/findings';
-import { isA } from '@/grammar/selection';
+import { isA, selects } from '@/grammar/selection';
 import { childOf, filledChildren, isEmpty, type TreeNode } from '@/grammar/tree';
 
 export const ADJECTIVE_ORDER: AdjectiveOrder[] = [
@@ -32,13 +35,32 @@ const POINTING = new Set(
   'other same next only first second third last final previous best favorite usual main whole entire'.split(' '),
 );
 
+/** What is "my" or "her" and never "of me", unlike a picture of me or the rest of us. */
+const BELONGINGS = 'PERSON BABY ANIMAL CLOTHES ACCESSORY TOY VEHICLE BUILDING ROOM FURNITURE -boss -leader'.split(' ');
+
+/** An instrument goes bare as a skill: I play guitar. */
+const VERBS_OF_MAKING_MUSIC = ['play', 'practice', 'learn', 'teach', 'study'];
+
+const PREPOSITIONS_OF_TIME = ['during', 'until'];
+
+/** One of these is more than one thing: among a flock of sheep. */
+const COLLECTIONS = 'pair couple flock herd bunch pile row lot number group rest'.split(' ');
+
 export function judgeNounPhrase(nounPhrase: TreeNode, parent: TreeNode): Finding[] {
   const head = headOf(nounPhrase)!;
   if (head.lexId === null) return [gap(head, PARTS_OF_SPEECH.noun.prompt)];
   const noun = nounOf(nounPhrase);
   if (!noun) return [];
   if (noun.kind === 'proper') return judgeName(nounPhrase, noun);
-  return [...judgeArticle(nounPhrase, parent, noun), ...judgeAdjectives(nounPhrase)];
+  return [...judgeArticle(nounPhrase, parent, noun), ...judgeAdjectives(nounPhrase), ...judgeOwner(nounPhrase, noun)];
+}
+
+/** There is no "my", so a child may try "the dog of me". */
+function judgeOwner(nounPhrase: TreeNode, noun: Noun): Finding[] {
+  const phrase = childOf(nounPhrase, 'PP');
+  const owner = prepositionOf(phrase)?.lemma === 'of' && pronounOf(childOf(phrase, 'NP'));
+  if (!phrase || !owner || ['it', 'they'].includes(owner.lemma) || !selects(BELONGINGS, noun)) return [];
+  return [clash(phrase, `We do not say “${noun.lemma} of ${owner.forms.object}”.`)];
 }
 
 function judgeName(nounPhrase: TreeNode, { lemma }: Noun): Finding[] {
@@ -62,11 +84,8 @@ function judgeArticle(nounPhrase: TreeNode, parent: TreeNode, noun: Noun): Findi
       const indefinite = (adjectivesOf(nounPhrase)[0] ?? noun).vowelSound ? 'an' : 'a';
       return [gap(slot ?? nounPhrase, `One ${noun.lemma} needs “${indefinite}” or “the”.`)];
     }
-    // "Chicken cooks" is good English, but a child who builds "Chicken runs" means the bird.
-    const isBareAnimal = parent.type === 'S' && isA(noun, 'ANIMAL') && noun.kind === 'count';
-    return isBareAnimal && numberOf(nounPhrase) === 'sg'
-      ? [tip(slot ?? nounPhrase, `For one animal, say “the ${noun.lemma}”.`, useThe)]
-      : [];
+    const isOne = noun.kind === 'count' && numberOf(nounPhrase) === 'sg' && likelyMeansOne(noun, parent);
+    return isOne ? [tip(slot ?? nounPhrase, `For just one, say “the ${noun.lemma}”.`, useThe)] : [];
   }
   if (article.lemma === 'the') {
     const goesBare = isPlain && isA(noun, 'BARE') && !isA(noun, 'TOPIC') && !noun.countOrMass;
@@ -77,6 +96,14 @@ function judgeArticle(nounPhrase: TreeNode, parent: TreeNode, noun: Noun): Findi
   if (noun.kind === 'mass' && !noun.countOrMass)
     return [clash(slot, `We do not count ${noun.lemma}. Use “the”.`, useThe)];
   return [];
+}
+
+/** "Chicken cooks" and "I have piano today" are good English, but "Chicken runs" and "I have piano" mean just one. */
+function likelyMeansOne(noun: Noun, parent: TreeNode): boolean {
+  if (parent.type === 'S') return selects(['ANIMAL', 'INSTRUMENT'], noun);
+  return (
+    parent.type === 'VP' && isA(noun, 'INSTRUMENT') && !VERBS_OF_MAKING_MUSIC.includes(verbOf(parent)?.lemma ?? '')
+  );
 }
 
 /** The school order has everyday exceptions: a big friendly dog, cold little hands, an old rusty car. */
@@ -103,9 +130,15 @@ export function judgePrepositionalPhrase(prepositionalPhrase: TreeNode): Finding
   const [slot, nounPhrase] = prepositionalPhrase.children;
   const preposition = prepositionOf(prepositionalPhrase);
   if (!preposition) return [gap(slot, PARTS_OF_SPEECH.preposition.prompt)];
+  const noun = nounOf(nounPhrase);
+  if (PREPOSITIONS_OF_TIME.includes(preposition.lemma)) {
+    const isSomeone = noun ? selects(['LIVING', '-GROUP'], noun) : isPerson(nounPhrase);
+    return isSomeone ? [clash(slot, `“${preposition.lemma}” needs a time, such as “lunch”.`)] : [];
+  }
   if (!preposition.needsPlural || numberOf(nounPhrase) !== 'sg') return [];
 
-  const noun = nounOf(nounPhrase);
+  const holdsMany = phrasesWith(nounPhrase, 'of').some((node) => numberOf(node) === 'pl');
+  if (noun && (holdsMany ? COLLECTIONS : ['pair', 'couple']).includes(noun.lemma)) return [];
   const isCrowd = preposition.lemma === 'among' && (isA(noun, 'GROUP') || noun?.kind === 'mass');
   if (isCrowd || pronounOf(nounPhrase)?.person === 2) return [];
   const makeMany =
