@@ -13,7 +13,7 @@ const LOOKS: AdjectiveOrder[] = ['size', 'color', 'age'];
 
 /** Far narrower than the order of adjectives allows: these pairs cannot contradict, and need no comma. */
 const MAY_FOLLOW: Partial<Record<AdjectiveOrder, string[]>> = {
-  opinion: ['little', 'old', 'young', 'new'],
+  opinion: ['little', 'old', 'young'],
   size: ['color', 'material'],
   condition: ['color', 'material'],
   age: ['color', 'material'],

@@ -132,6 +132,10 @@ describe('Level 2', () => {
     expect(new Set(losses.map(({ tense }) => tense))).toEqual(new Set(['past']));
   });
 
+  it('gives "you" no simple present, which would read as an order', () => {
+    expect(failing(sentences, (each) => each.tense !== 'present' || !holds(each, 'pronoun-you'))).toEqual([]);
+  });
+
   it('plays "the" instrument', () => {
     const played = sample(2, 30, { verb: 'verb-play', noun: 'noun-flute' });
     expect(failing(played, (each) => /the (\w+ )*flute/.test(textOf(each)))).toEqual([]);
