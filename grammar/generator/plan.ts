@@ -16,7 +16,7 @@ const SHARES: [Structure, number][] = [
   ['progressive', 0.15],
 ];
 /** Far fewer phrases suit a noun than a verb, and the future reads flatter than the past. */
-const FOCUS_WEIGHTS: Partial<Record<Structure, number>> = { nounPhrasePP: 0.2, future: 0.45 };
+const FOCUS_WEIGHTS: Partial<Record<Structure, number>> = { nounPhrasePP: 0.18, future: 0.45 };
 const TENSES: Tense[] = ['present', 'past', 'future'];
 /** The past tells of one happening, so it sounds natural with the most verbs. */
 const TENSE_DRAW: Tense[] = ['present', 'present', 'past', 'past', 'past', 'past', 'future'];
