@@ -141,8 +141,8 @@ describe('Level 2', () => {
     expect(failing(played, (each) => /the (\w+ )*flute/.test(textOf(each)))).toEqual([]);
   });
 
-  it('gives no age to an animal that is drawn', () => {
-    const drawn = sample(2, 60, { structure: 'adjective', verb: 'verb-draw', noun: 'noun-lion' });
+  it.each(['verb-draw', 'verb-paint'])('gives no age to an animal after %s', (verb) => {
+    const drawn = sample(2, 60, { structure: 'adjective', verb, noun: 'noun-tiger' });
     expect(failing(drawn, (each) => !holds(each, 'adjective-young'))).toEqual([]);
   });
 

@@ -15,9 +15,9 @@ const HANDFUL = 8;
 /** How much likelier a use is when it has an object just as the plan does. */
 const MATCH_WEIGHT = 4;
 /** A use whose nouns combine in this many ways is worth a verb's whole share of the sentences. */
-const AMPLE_VARIETY: Record<Level, number> = { 1: 20, 2: 95, 3: 60, 4: 30 };
+const AMPLE_VARIETY: Record<Level, number> = { 1: 20, 2: 100, 3: 60, 4: 30 };
 /** "Mia sips the tea" and "Ben sips the tea" read as one sentence, so all the names count as this many nouns. */
-const ANYBODY_COUNTS = 4;
+const ANYBODY_COUNTS = 5;
 
 function takesTense(verb: Verb, { tense, wants }: Plan): boolean {
   if (isIn('mishap', verb)) return tense === 'past' && !wants.has('progressive');
