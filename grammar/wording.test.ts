@@ -143,6 +143,23 @@ const SAVEABLE = {
     ['past (S (NP Pron:we) (VP V:get Adv:up))', 'We got up.'],
     ['present (S (NP Pron:I) (VP V:think (PP P:of (NP Pron:you))))', 'I think of you.'],
   ],
+  'everyday phrases': [
+    ['past (S (NP Det:the N:dog) (VP V:chase (PP P:after (NP Det:the N:ball))))', 'The dog chased after the ball.'],
+    ['present (S (NP Pron:I) (VP V:take (PP P:after (NP N:dad))))', 'I take after Dad.'],
+    ['past (S (NP Pron:we) (VP V:head Adv:home))', 'We headed home.'],
+    ['past (S (NP Pron:I) (VP V:tell (NP Pron:it) (PP P:to (NP N:Ben))))', 'I told it to Ben.'],
+    ['past (S (NP Det:the N:seed) (VP V:sprout (NP N:leaf+pl)))', 'The seed sprouted leaves.'],
+    ['past (S (NP Pron:we) (VP V:leave (PP P:at (NP N:sunrise))))', 'We left at sunrise.'],
+    ['past (S (NP Pron:I) (VP V:write (PP P:in (NP N:pencil))))', 'I wrote in pencil.'],
+    ['past (S (NP Pron:I) (VP V:look (PP P:out (NP Det:the N:window))))', 'I looked out the window.'],
+    ['present (S (NP Pron:I) (VP V:take (PP P:out (NP Det:the N:trash))))', 'I take out the trash.'],
+    [
+      'past (S (NP Det:a N:bee) (VP V:sting (NP Pron:I) (PP P:in (NP Det:the N:woods))))',
+      'A bee stung me in the woods.',
+    ],
+    ['present+ing (S (NP Det:the N:police) (VP V:come))', 'The police are coming.'],
+    ['past (S (NP Pron:I) (VP V:start (NP Adj:sixth N:grade)))', 'I started sixth grade.'],
+  ],
   'between and among': [
     ['past (S (NP Pron:I) (VP V:sit (PP P:between (NP Det:the N:tree+pl))))', 'I sat between the trees.'],
     ['past (S (NP Pron:I) (VP V:sit (PP P:between (NP Pron:you))))', 'I sat between you.'],

@@ -70,6 +70,10 @@ describe('Save refuses', () => {
     ['present (S (NP N:Max) (VP V:sleep (PP P:with (NP N:Mia))))', 'Pick a pet or a toy to sleep with.'],
     ['past (S (NP Pron:they) (VP V:sleep (PP P:with (NP Pron:she))))', 'Pick a pet or a toy to sleep with.'],
     ['present (S (NP Pron:we) (VP V:make (NP N:love)))', 'Pick something else to make.'],
+    ['past (S (NP Pron:I) (VP V:tell (PP P:to (NP N:Ben))))', '“to” does not go with “tell”.'],
+    ['past (S (NP Pron:I) (VP V:visit (PP P:to (NP N:grandma))))', '“to” does not go with “visit”.'],
+    ['past (S (NP Pron:he) (VP V:nod (NP Pron:I)))', '“nod” takes an object such as “head”, or none.'],
+    ['past (S (NP Pron:we) (VP V:head))', '“head” needs an object. Who or what?'],
     ['past (S (NP Pron:I) (VP V:pick (PP P:up (NP Pron:it))))', 'We say “pick it up”.'],
     ['past (S (NP Pron:I) (VP V:go (PP P:to (NP N:home))))', 'We say “go home”, with no “to”.'],
     ['past (S (NP Pron:she) (VP V:whisper (NP Pron:I)))', '“whisper” needs “to” before a person.'],
@@ -157,6 +161,8 @@ describe('Save refuses', () => {
     'future (S (NP Pron:I) (VP V:blow (PP P:up (NP Det:the N:school))))',
     'future (S (NP Pron:I) (VP V:jump (PP P:off (NP Det:the N:roof))))',
     'past (S (NP Pron:I) (VP V:cut (PP P:through (NP N:Ben))))',
+    'present (S (NP Det:the Adj:large N:girl) (VP V:eat))',
+    'past (S (NP Pron:I) (VP V:knock (PP P:out (NP N:Ben))))',
   ])('as unkind: %s', (notation) => {
     expect(problemsOf(notation)).toEqual(['That is not kind. Pick a new word.']);
   });
