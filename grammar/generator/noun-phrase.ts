@@ -3,7 +3,7 @@ import { pickAdjectives } from '@/grammar/generator/adjectives';
 import { goesBare, pickForm } from '@/grammar/generator/articles';
 import { linksFor, suitsTheDeed, type Link } from '@/grammar/generator/attachment';
 import type { Draft, Role } from '@/grammar/generator/draft';
-import { pickPronoun } from '@/grammar/generator/pronouns';
+import { pickPronoun, suitsAnybody } from '@/grammar/generator/pronouns';
 import { isIn } from '@/grammar/generator/sense';
 import { levelWeight, pickNoun, wordsIn } from '@/grammar/generator/word-choice';
 import { wordFor } from '@/grammar/lexicon';
@@ -22,7 +22,7 @@ export type NounPhraseOrder = {
 };
 
 /** Of the noun phrases in a sentence that is to have such a word, the share that gets one. */
-const PRONOUN_SHARE = { subject: 0.85, other: 0.5 };
+const PRONOUN_SHARE = 0.85;
 const ADJECTIVE_SHARE = 0.6;
 /** Where fewer nouns than this can take a phrase, most tries are dropped, or "The movie about…" would keep coming back. */
 const AMPLE_HOSTS = 12;
@@ -33,9 +33,8 @@ export function buildNounPhrase(draft: Draft, order: NounPhraseOrder): TreeNode 
   const { random, plan } = draft;
   const { selection, role, doers = 'sg', withPhrase = false, suits } = order;
 
-  const pronounShare = PRONOUN_SHARE[role === 'subject' ? role : 'other'];
-  const mayBePronoun = plan.wants.has('pronoun') && !withPhrase && (typeof role === 'string' || role.on === 'verb');
-  const pronoun = mayBePronoun && chance(random, pronounShare) && pickPronoun(draft, selection);
+  const mayBePronoun = plan.wants.has('pronoun') && !withPhrase && isPlaceForPronoun(draft, role);
+  const pronoun = mayBePronoun && chance(random, PRONOUN_SHARE) && pickPronoun(draft, selection, role);
   if (pronoun) return phrase('NP', [slotWith(pronoun)]);
 
   const fits = (candidate: Noun): boolean =>
@@ -85,6 +84,12 @@ export function buildPhrase(
 ): TreeNode | undefined {
   const nounPhrase = buildNounPhrase(draft, { ...order, role: { after: preposition.lemma, on } });
   return nounPhrase && phrase('PP', [slotWith(preposition), nounPhrase]);
+}
+
+/** Few verbs take a person as their object, so those that do keep the pronoun for it, to show "him" and "them". */
+function isPlaceForPronoun({ use }: Draft, role: Role): boolean {
+  if (role === 'subject') return !suitsAnybody(use.objects);
+  return role === 'object' || role.on === 'verb';
 }
 
 /** Whether a noun that the verb allows only by its class needs no explaining in this place. */

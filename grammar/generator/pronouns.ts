@@ -1,16 +1,25 @@
 import type { Pronoun, Selection } from '@/grammar/entries';
-import type { Draft } from '@/grammar/generator/draft';
+import type { Draft, Role } from '@/grammar/generator/draft';
 import { findWordIn, wordsAt } from '@/grammar/lexicon';
 import { pick } from '@/grammar/random';
 
 const ANYBODY = ['PERSON', 'CHILD', 'ADULT'];
 
+export function suitsAnybody(selection: Selection = []): boolean {
+  return selection.some((term) => ANYBODY.includes(term));
+}
+
 /** A pronoun for a place that anybody could fill. No two in a sentence are of one person: "we saw me". */
-export function pickPronoun({ level, random, plan, used }: Draft, selection: Selection): Pronoun | undefined {
-  if (!selection.some((term) => ANYBODY.includes(term))) return undefined;
+export function pickPronoun(
+  { level, random, plan, used }: Draft,
+  selection: Selection,
+  role: Role,
+): Pronoun | undefined {
+  if (!suitsAnybody(selection)) return undefined;
   const persons = [...used].map((id) => findWordIn('pronoun', id)?.person);
-  // "You tape the picture to the door" reads as an order.
-  const unfit = plan.tense === 'present' && !plan.wants.has('progressive') ? ['it', 'you'] : ['it'];
+  // "You tape the picture to the door" reads as an order, and "you" has no object form to show.
+  const isOrder = plan.tense === 'present' && !plan.wants.has('progressive');
+  const unfit = isOrder || role !== 'subject' ? ['it', 'you'] : ['it'];
   const free = wordsAt('pronoun', level).filter(
     ({ lemma, person }) => !unfit.includes(lemma) && !persons.includes(person),
   );

@@ -32,6 +32,7 @@ describe('Level 2 screening', () => {
     ['has too many', 'past (S (NP Det:the Adj:big N:cat) (VP V:see (NP Det:a Adj:little N:bird)))'],
     ['contradicts itself', 'past (S (NP Det:the Adj:quiet N:boy) (VP V:shout))'],
     ['repeats a stem', 'past (S (NP Det:the N:singer) (VP V:sing))'],
+    ['would set a class snickering', 'past (S (NP Det:the N:ball+pl) (VP V:fall))'],
     ['earns a tip', 'past (S (NP Det:the Adj:red Adj:big N:ball) (VP V:fall))'],
     ['could not be saved', 'past (S (NP Det:a N:cat+pl) (VP V:run))'],
   ])('refuses one that %s', (_, notation) => {

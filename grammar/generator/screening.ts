@@ -1,6 +1,6 @@
 import type { Level } from '@/grammar/entries';
 import { hasSecondReading } from '@/grammar/generator/second-reading';
-import { repeatsAStem, repeatsATopic } from '@/grammar/generator/sense';
+import { holdsSlang, repeatsAStem, repeatsATopic } from '@/grammar/generator/sense';
 import { LEVEL_TABLE, LIMITS, type Structure } from '@/grammar/levels';
 import { judge } from '@/grammar/rules/judge';
 import { structuresOf } from '@/grammar/structures';
@@ -17,7 +17,7 @@ export function isFitForChallenge(sentence: TreeSentence, level: Level, focus: S
   const { tokens } = wordSentence(sentence);
   const scored = tokens.filter(({ category }) => isTag(category)).length;
   if (scored < LIMITS.leastScored || scored > mostScored) return false;
-  if (repeatsATopic(tokens) || repeatsAStem(tokens) || hasSecondReading(tokens)) return false;
+  if (holdsSlang(tokens) || repeatsATopic(tokens) || repeatsAStem(tokens) || hasSecondReading(tokens)) return false;
 
   const { problems, tips } = judge(sentence);
   return problems.length === 0 && tips.length === 0;

@@ -33,6 +33,11 @@ export function repeatsATopic(tokens: Token[]): boolean {
   });
 }
 
+/** A spelling that older children also know as slang. Create offers it, but the app never says it unasked. */
+export function holdsSlang(tokens: Token[]): boolean {
+  return tokens.some(({ text }) => sense.slang.includes(text.toLowerCase()));
+}
+
 /** "The composer composes", "tasted the tasty soup". */
 export function repeatsAStem(tokens: Token[]): boolean {
   const stems = tokens

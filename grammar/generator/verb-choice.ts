@@ -1,6 +1,7 @@
 import type { Level, Noun, Selection, Verb, VerbUse } from '@/grammar/entries';
 import { hostsIn } from '@/grammar/generator/attachment';
 import type { Plan } from '@/grammar/generator/plan';
+import { suitsAnybody } from '@/grammar/generator/pronouns';
 import { isIn } from '@/grammar/generator/sense';
 import { levelWeight, wordsIn } from '@/grammar/generator/word-choice';
 import { allows, type Structure } from '@/grammar/levels';
@@ -12,7 +13,7 @@ export type VerbChoice = { verb: Verb; use: VerbUse };
 
 /** Weighing a handful of verbs is far less work than weighing them all, and draws much the same. */
 const HANDFUL = 8;
-/** How much likelier a use is when it has an object just as the plan does. */
+/** How much likelier a use is when it has an object just as the plan does, or one that can be the plan's pronoun. */
 const MATCH_WEIGHT = 4;
 /** A use whose nouns combine in this many ways is worth a verb's whole share of the sentences. */
 const AMPLE_VARIETY: Record<Level, number> = { 1: 20, 2: 100, 3: 60, 4: 30 };
@@ -89,6 +90,7 @@ export function pickChoice(choices: VerbChoice[], level: Level, random: Random, 
   const fitting = choices.filter((choice) => takesTense(choice.verb, plan) && canShow(choice, plan.focus));
   return pickWeighted(random, fitting, ({ verb, use }) => {
     const matches = Boolean(use.objects) === plan.wants.has('object');
-    return levelWeight(verb, level) * (matches ? MATCH_WEIGHT : 1);
+    const showsCase = plan.wants.has('pronoun') && suitsAnybody(use.objects);
+    return levelWeight(verb, level) * (matches ? MATCH_WEIGHT : 1) * (showsCase ? MATCH_WEIGHT : 1);
   });
 }

@@ -172,17 +172,18 @@ describe.each(DRILLS)('5,000 items of "%s"', (drill) => {
 });
 
 test('a student who is weak on a and an gets clearly more of it', () => {
+  const TURNS = 3000;
   function shareOfArticleItems(chanceOfRightArticle) {
     const random = seededRandom(3);
     let memory = {};
     let count = 0;
-    for (let turn = 0; turn < 600; turn++) {
+    for (let turn = 0; turn < TURNS; turn++) {
       const item = nextPracticeItem('mixed', memory, random);
       const isRight = random() < (item.drill === 'article' ? chanceOfRightArticle : 0.9);
       memory = remember(memory, practiceObservations(item, isRight));
       if (item.drill === 'article') count++;
     }
-    return count / 600;
+    return count / TURNS;
   }
   expect(shareOfArticleItems(0.4)).toBeGreaterThan(1.6 * shareOfArticleItems(0.9));
 });
