@@ -4,13 +4,17 @@ export type ScrollHandle = { scrollTo(place: { x?: number; y?: number; animated:
 
 type Resetting = { ref: RefObject<ScrollHandle | null>; onScroll: () => void };
 
-/** Props that take a scroller back to its start when `key` changes. Scrolling forces a layout, so only if it has moved. */
-export function useScrollReset(key: unknown): Resetting {
+/** Further than any page is long. A scroller stops at its end. */
+const FOOT = 10_000;
+
+/** Props that take a scroller back to its start, or to its foot, when `key` changes. */
+export function useScrollReset(key: unknown, toFoot = false): Resetting {
   const ref = useRef<ScrollHandle>(null);
   const hasMoved = useRef(false);
   useEffect(() => {
-    if (hasMoved.current) ref.current?.scrollTo({ x: 0, y: 0, animated: false });
-    hasMoved.current = false;
-  }, [key]);
+    // Scrolling forces a layout, so a scroller that is at its start is left alone.
+    if (hasMoved.current || toFoot) ref.current?.scrollTo({ x: 0, y: toFoot ? FOOT : 0, animated: false });
+    hasMoved.current = toFoot;
+  }, [key, toFoot]);
   return { ref, onScroll: () => void (hasMoved.current = true) };
 }

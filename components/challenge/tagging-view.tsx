@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Reveal } from '@/components/challenge/reveal';
+import { TagPalette } from '@/components/challenge/tag-palette';
 import { WordChip } from '@/components/challenge/word-chip';
-import { TEXT_SCALE } from '@/components/ui/app-text';
+import { IS_LARGE_TEXT, TEXT_SCALE } from '@/components/ui/app-text';
 import { Box } from '@/components/ui/base/box';
 import { Tool } from '@/components/ui/button';
-import { CategoryKey } from '@/components/ui/category-key';
 import { DrillFrame } from '@/components/ui/drill-frame';
 import { HearButton } from '@/components/ui/hear-button';
 import { Icon } from '@/components/ui/icon';
@@ -15,9 +15,8 @@ import { MascotSays } from '@/components/ui/mascot-says';
 import { resultOf } from '@/components/ui/result-mark';
 import { SentenceScene } from '@/components/ui/scene';
 import { surfaces } from '@/components/ui/surfaces';
-import { space } from '@/constants/theme';
+import { measure, space } from '@/constants/theme';
 import type { Tag } from '@/grammar/tagging';
-import { TAGS } from '@/grammar/tags';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useResultSound, useSay } from '@/hooks/use-sound';
 import { useAppDispatch } from '@/hooks/use-store';
@@ -36,7 +35,7 @@ export function TaggingView({ round }: { round: Round }): ReactElement {
   const navigation = useAppNavigation();
   const say = useSay();
   const cheer = useResultSound();
-  const { isShort, zoom } = useViewport();
+  const { width, isShort, zoom } = useViewport();
   const { item, phase, tags } = round;
   const isRevealed = phase === 'revealed';
   const hasScene = item.level === 1 && !isRevealed && !isShort;
@@ -60,6 +59,10 @@ export function TaggingView({ round }: { round: Round }): ReactElement {
     setChoice({ moment, index: nextToTag(withTag(round, selected, tag), selected) ?? selected });
   }
 
+  // On a phone a long sentence would push the tags off the screen. With large text they would fill it instead.
+  const areTagsPinned = item.level > 1 && width < measure.dialog && !IS_LARGE_TEXT;
+  const palette = !isRevealed && <TagPalette isBrief={areTagsPinned && isShort} onTag={give} />;
+
   return (
     <DrillFrame
       title="Challenge"
@@ -79,6 +82,8 @@ export function TaggingView({ round }: { round: Round }): ReactElement {
           }
         />
       }
+      pinned={areTagsPinned && palette}
+      showsFoot={areTagsPinned && phase === 'tagging' && (selected ?? 0) >= item.tokens.length / 2}
       canGoOn={isRevealed || canCheck(round)}
       onCheck={isRevealed ? undefined : () => dispatch(check(cheer))}
       onNext={() => dispatch(nextSentence())}
@@ -115,16 +120,11 @@ export function TaggingView({ round }: { round: Round }): ReactElement {
           {!hasScene && !isRevealed && hearButton}
         </Box>
       </Box>
-      {isRevealed ? (
+      {!areTagsPinned && palette}
+      {isRevealed && (
         <Later>
           <Reveal round={round} />
         </Later>
-      ) : (
-        <Box role="group" aria-label="Tags" style={surfaces.wrap}>
-          {TAGS.map((tag) => (
-            <CategoryKey key={tag} category={tag} onPress={() => give(tag)} />
-          ))}
-        </Box>
       )}
     </DrillFrame>
   );

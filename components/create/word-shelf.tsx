@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { WordDrag } from '@/components/create/use-word-drag';
-import { TEXT_SCALE } from '@/components/ui/app-text';
+import { IS_LARGE_TEXT, TEXT_SCALE } from '@/components/ui/app-text';
 import { Box } from '@/components/ui/base/box';
 import { LongList, type LongListHandle } from '@/components/ui/base/long-list';
 import { RoundButton } from '@/components/ui/button';
@@ -36,7 +36,7 @@ export function WordShelf({ words, isTall, drag, onPick }: Props): ReactElement 
   const { width, isShort } = useViewport();
   const list = useRef<LongListHandle>(null);
 
-  const usualRows = isShort || TEXT_SCALE > 1.3 ? 1 : 2;
+  const usualRows = isShort || IS_LARGE_TEXT ? 1 : 2;
   const rowHeight = Math.round(26 * TEXT_SCALE) + (isShort ? 36 : 54) + space.xs;
   const height = usualRows * rowHeight + (isTall ? target.child + outline.lip + space.xs : 0) - space.xs;
   const isFew = usualRows > 1 && words.length <= FEW_WORDS && words[0]?.category === 'article';

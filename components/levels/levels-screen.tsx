@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { LevelTree } from '@/components/home/level-tree';
 import { LevelProgress } from '@/components/levels/level-progress';
-import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
+import { AppText, IS_LARGE_TEXT } from '@/components/ui/app-text';
 import { Box } from '@/components/ui/base/box';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Key } from '@/components/ui/key';
@@ -18,7 +18,7 @@ import { useStudent } from '@/hooks/use-store';
 
 type Status = { text: string; icon: IconName; fill: string };
 
-const TREE_SIZE = TEXT_SCALE > 1.3 ? 48 : 88;
+const TREE_SIZE = IS_LARGE_TEXT ? 48 : 88;
 
 function statusOf(level: Level, current: Level): Status {
   if (level === current) return { text: 'You are here', icon: 'star', fill: colors.paleSun };

@@ -7,6 +7,8 @@ import { systemTextScale } from '@/services/text-scale';
 
 /** The reader's text size, up to 200%. It is applied here, not by the platform, so that the tree can size its nodes. */
 export const TEXT_SCALE = Math.min(2, Math.max(1, systemTextScale()));
+/** At this size, layouts give up rows and pictures to make room for the words. */
+export const IS_LARGE_TEXT = TEXT_SCALE > 1.3;
 
 type Props = PlainTextProps & {
   variant?: keyof typeof variants;

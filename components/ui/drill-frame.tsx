@@ -22,6 +22,10 @@ type Props = {
   scrollKey?: string;
   onClose: () => void;
   speech: ReactNode;
+  /** Keys that stay in view, above the button. */
+  pinned?: ReactNode;
+  /** Turns to the foot of a page that is too long for the screen. */
+  showsFoot?: boolean;
   canGoOn: boolean;
   /** While it is given, the one button is Check; then it is Next. */
   onCheck?: () => void;
@@ -32,18 +36,21 @@ type Props = {
 /** The one frame of Challenge, the lessons and practice. */
 export function DrillFrame(props: Props): ReactElement {
   const { title, step, stepCount, isStepDone, scrollKey, onClose, speech, canGoOn, onCheck, onNext, children } = props;
-  const page = useScrollReset(`${step} ${isStepDone} ${scrollKey}`);
-  const button = (
-    <Button
-      label={onCheck ? 'Check' : 'Next'}
-      icon={onCheck ? 'checkmark' : 'arrow-forward'}
-      tone="main"
-      disabled={!canGoOn}
-      onPress={onCheck ?? onNext}
-    />
+  const page = useScrollReset(`${step} ${isStepDone} ${scrollKey}`, props.showsFoot);
+  const footer = (
+    <>
+      {props.pinned}
+      <Button
+        label={onCheck ? 'Check' : 'Next'}
+        icon={onCheck ? 'checkmark' : 'arrow-forward'}
+        tone="main"
+        disabled={!canGoOn}
+        onPress={onCheck ?? onNext}
+      />
+    </>
   );
   return (
-    <Window title={title} onBack={onClose} action={<SoundSwitch />} footer={button}>
+    <Window title={title} onBack={onClose} action={<SoundSwitch />} footer={footer}>
       <Scroller {...page} contentContainerStyle={[surfaces.column, styles.content]}>
         <Box style={surfaces.row}>
           <Box style={surfaces.fill}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
+import { AppText, IS_LARGE_TEXT } from '@/components/ui/app-text';
 import { Box } from '@/components/ui/base/box';
 import { Mascot } from '@/components/ui/mascot';
 import { surfaces } from '@/components/ui/surfaces';
@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.xs,
     flexDirection: 'row',
-    flexWrap: TEXT_SCALE > 1.3 ? 'wrap' : 'nowrap',
+    flexWrap: IS_LARGE_TEXT ? 'wrap' : 'nowrap',
     justifyContent: 'center',
   },
   sign: {

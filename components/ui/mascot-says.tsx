@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
-import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
+import { AppText, IS_LARGE_TEXT, TEXT_SCALE } from '@/components/ui/app-text';
 import { Box } from '@/components/ui/base/box';
 import { Hearable } from '@/components/ui/hearable';
 import { Mascot, type Mood } from '@/components/ui/mascot';
@@ -50,7 +50,7 @@ export function MascotSays({ text, mood, size = 72, action, isCompact }: Props):
   return (
     <Box style={styles.row}>
       <Box>
-        <Mascot mood={mood} size={TEXT_SCALE > 1.3 ? Math.min(size, 48) : size * zoom} />
+        <Mascot mood={mood} size={IS_LARGE_TEXT ? Math.min(size, 48) : size * zoom} />
       </Box>
       <Box role="status" aria-live="polite" style={styles.bubbleRoom}>
         <Hearable text={text} style={[surfaces.outlined, styles.bubble, fill]}>
