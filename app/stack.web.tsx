@@ -16,11 +16,11 @@ type Props = DefaultNavigatorOptions<ParamListBase, string | undefined, State, o
 
 /** The native stack's own web view loads headers and animations, which the app never shows, before its first screen. */
 function PlainStack(props: Props): ReactElement {
-  const { state, descriptors, render } = useNavigationBuilder(StackRouter, props);
+  const { state, descriptors, describe, render } = useNavigationBuilder(StackRouter, props);
   return render(
-    state.routes.map(({ key }, index) => (
-      <KeptScreen key={key} isInView={index === state.index}>
-        {descriptors[key].render()}
+    [...state.routes, ...state.preloadedRoutes].map((route, index) => (
+      <KeptScreen key={route.key} isInView={index === state.index}>
+        {(descriptors[route.key] ?? describe(route, true)).render()}
       </KeptScreen>
     )),
   );

@@ -1,12 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { HomeTabs } from '@/app/home-tabs';
 import { ChallengeScreen } from '@/components/challenge/challenge-screen';
 import { CreateScreen } from '@/components/create/create-screen';
-import { LongPressArea } from '@/components/create/long-press-area';
 import { GalleryScreen } from '@/components/gallery/gallery-screen';
 import { HomeScreen } from '@/components/home/home-screen';
 import { TabBar } from '@/components/home/tab-bar';
@@ -15,16 +14,12 @@ import { LevelUpOverlay } from '@/components/levels/level-up-overlay';
 import { LevelsScreen } from '@/components/levels/levels-screen';
 import { LessonScreen } from '@/components/practice/lesson-screen';
 import { MySentencesScreen } from '@/components/sentences/my-sentences-screen';
-import { TreeDrawing } from '@/components/tree/tree-drawing';
-import { layOutTree } from '@/components/tree/tree-layout';
 import { AppText } from '@/components/ui/app-text';
 import { Box } from '@/components/ui/base/box';
 import { Picture } from '@/components/ui/picture';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { generateSentence } from '@/grammar/generator/generate';
 import { ALL_WORDS } from '@/grammar/lexicon';
-import { blankSentence } from '@/grammar/tree';
-import { openEditor } from '@/learning/editor';
 
 /** A step names some imports, and may give a view to mount unseen. */
 type Step = () => ReactElement | void;
@@ -37,20 +32,11 @@ const STEPS: Step[] = [
   () => void ALL_WORDS,
   () => void [HomeTabs, HomeScreen, TabBar, LevelUpOverlay],
   () => <ProgressBar label={SAMPLE} fraction={0} />,
+  () => <AppText variant="note">{SAMPLE}</AppText>,
   () => void useSharedValue,
-  () => (
-    <GestureHandlerRootView>
-      <LongPressArea onHold={() => undefined}>{null}</LongPressArea>
-    </GestureHandlerRootView>
-  ),
-  () => void [CreateScreen, openEditor(blankSentence())],
-  () => (
-    <>
-      <TreeDrawing layout={layOutTree(blankSentence(), { hasPictures: true, isEditable: true })} />
-      <AppText variant="word">{SAMPLE}</AppText>
-      <AppText variant="note">{SAMPLE}</AppText>
-    </>
-  ),
+  () => void Gesture,
+  () => void CreateScreen,
+  () => <AppText variant="word">{SAMPLE}</AppText>,
   () => void [ChallengeScreen, generateSentence(1, Math.random)],
   () => void [LevelsScreen, LevelScreen, LessonScreen, MySentencesScreen, GalleryScreen],
 ];

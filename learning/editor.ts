@@ -2,7 +2,7 @@
 import { applyEdit, readyToEdit, type Edit } from '@/grammar/edits';
 import type { Level } from '@/grammar/entries';
 import { hasTooManySlots, isTooLong, TOO_LONG } from '@/grammar/rules/judge';
-import type { TreeSentence } from '@/grammar/tree';
+import { blankSentence, type TreeSentence } from '@/grammar/tree';
 import { wordSentence } from '@/grammar/wording';
 import { focusAfter, keptFocus, openingFocus, type Focus } from '@/learning/create-focus';
 import { explainChanges } from '@/learning/explanations';
@@ -21,6 +21,8 @@ export function openEditor(stored: TreeSentence): Editor {
   const sentence = readyToEdit(stored);
   return { sentence, focus: openingFocus(sentence), past: [], future: [], remarks: [] };
 }
+
+export const BLANK_EDITOR: Editor = openEditor(blankSentence());
 
 function movedOn(editor: Editor, next: Pick<Editor, 'sentence' | 'focus' | 'remarks'>): Editor {
   if (JSON.stringify(next.sentence) === JSON.stringify(editor.sentence)) return { ...editor, focus: next.focus };

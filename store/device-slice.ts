@@ -37,10 +37,8 @@ export const deviceSlice = createSlice({
       state.turn += 1;
       state.isBusy = false;
     },
-    deviceChanged: (state, { payload }: PayloadAction<Partial<Omit<DeviceState, 'area' | 'turn'>>>) => ({
-      ...state,
-      ...payload,
-    }),
+    deviceChanged: (state, { payload }: PayloadAction<Partial<Omit<DeviceState, 'area' | 'turn'>>>) =>
+      Object.assign(state, payload),
     profileChanged(state, { payload }: PayloadAction<Profile>) {
       state.profiles = state.profiles.map((profile) => (profile.id === payload.id ? payload : profile));
     },

@@ -38,7 +38,7 @@ export const studentSlice = createSlice({
   name: 'student',
   initialState,
   reducers: {
-    studentChanged: (state, { payload }: PayloadAction<Partial<StudentState>>) => ({ ...state, ...payload }),
+    studentChanged: (state, { payload }: PayloadAction<Partial<StudentState>>) => Object.assign(state, payload),
   },
   extraReducers: (builder) => builder.addCase(areaEntered, () => initialState),
 });

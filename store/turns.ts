@@ -2,12 +2,13 @@
 import { NOTICES } from '@/constants/strings';
 import { readWindow } from '@/services/database/attempts';
 import { readBookmarks } from '@/services/database/bookmarks';
+import type { Database } from '@/services/database/connection';
 import { listDrafts } from '@/services/database/drafts';
 import { dismissLevelUp, listProfiles } from '@/services/database/profiles';
 import { areaEntered, deviceChanged, profileChanged, type Area } from '@/store/device-slice';
 import { hush } from '@/store/sound-actions';
 import { selectStudent, type Thunk } from '@/store/store';
-import { studentChanged } from '@/store/student-slice';
+import { studentChanged, type StudentState } from '@/store/student-slice';
 import { catchUp, task } from '@/store/tasks';
 
 export function start(): Thunk<Promise<void>> {
@@ -27,14 +28,31 @@ export function enter(area: Area): Thunk {
   };
 }
 
-export function openStudent(profileId: string): Thunk<Promise<void>> {
-  return task(async ({ database, dispatch, ifSameTurn }) => {
-    const [bookmarks, window, drafts] = await database.read((sql) =>
-      Promise.all([readBookmarks(sql, profileId), readWindow(sql, profileId), listDrafts(sql, profileId)]),
-    );
+async function readStudent(database: Database, profileId: string): Promise<Partial<StudentState>> {
+  const [bookmarks, window, drafts] = await database.read((sql) =>
+    Promise.all([readBookmarks(sql, profileId), readWindow(sql, profileId), listDrafts(sql, profileId)]),
+  );
+  return { ...bookmarks, profileId, window, drafts };
+}
+
+export type ReadAhead = { profileId: string; turn: number; stored: Promise<Partial<StudentState> | undefined> };
+
+/** Reads a student's work while a finger is still on their tile. A failure is left for `openStudent` to meet. */
+export function readAhead(profileId: string): Thunk<ReadAhead> {
+  return (_, getState, { database }) => ({
+    profileId,
+    turn: getState().device.turn,
+    stored: readStudent(database, profileId).catch(() => undefined),
+  });
+}
+
+export function openStudent(profileId: string, ahead?: ReadAhead): Thunk<Promise<void>> {
+  return task(async ({ database, state, dispatch, ifSameTurn }) => {
+    const isCurrent = ahead?.profileId === profileId && ahead.turn === state.device.turn;
+    const stored = (isCurrent && (await ahead.stored)) || (await readStudent(database, profileId));
     ifSameTurn(() => {
       dispatch(enter('student'));
-      dispatch(studentChanged({ ...bookmarks, profileId, window, drafts }));
+      dispatch(studentChanged(stored));
     });
   }, NOTICES.readFailed);
 }

@@ -7,7 +7,6 @@ import { EditTools } from '@/components/create/edit-tools';
 import { SavedDialog } from '@/components/create/saved-dialog';
 import { SentenceBar } from '@/components/create/sentence-bar';
 import { TreeCanvas, type CanvasHandle } from '@/components/create/tree-canvas';
-import { useDrawerActions } from '@/components/create/use-drawer-actions';
 import { useWordDrag } from '@/components/create/use-word-drag';
 import { WordDrawer } from '@/components/create/word-drawer';
 import { Box } from '@/components/ui/base/box';
@@ -26,15 +25,10 @@ import { useResultSound, useSay } from '@/hooks/use-sound';
 import { useAppDispatch, useAppSelector, useStudent } from '@/hooks/use-store';
 import { useViewport } from '@/hooks/use-viewport';
 import { createLine } from '@/learning/create-coach';
-import { edit, mend, save, selectNode } from '@/store/create-actions';
-import type { Workbench } from '@/store/student-slice';
+import { save } from '@/store/create-actions';
+import { edit, mend, placeWord, selectEditor, selectNode } from '@/store/editor-actions';
 
-export function CreateScreen(): ReactElement | null {
-  const workbench = useAppSelector(({ student }) => student.workbench);
-  return workbench && <Bench workbench={workbench} />;
-}
-
-function Bench({ workbench }: { workbench: Workbench }): ReactElement {
+export function CreateScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const say = useSay();
@@ -42,18 +36,18 @@ function Bench({ workbench }: { workbench: Workbench }): ReactElement {
   const { level } = useStudent();
   const { isWide, isShort } = useViewport();
   const justSaved = useAppSelector(({ student }) => student.justSaved);
+  const isEdit = useAppSelector(({ student }) => student.workbench?.isEdit === true);
+  const editor = useAppSelector(selectEditor);
   const canvas = useRef<CanvasHandle>(null);
 
-  const { editor } = workbench;
   const { sentence, focus } = editor;
   const verdict = judge(sentence);
   const clashingIds = clashingNodes(sentence, verdict);
   const { mend: fix, ...line } = createLine(editor, verdict);
 
-  const actions = useDrawerActions();
   const { carried, finger, drag } = useWordDrag((word, point) => {
     const node = point && canvas.current?.nodeUnder(point);
-    if (node || !point) actions.place(word, node?.id);
+    if (node || !point) void dispatch(placeWord(word, node?.id));
   });
   const select = useCallback((id: string) => void dispatch(selectNode(id)), [dispatch]);
 
@@ -80,7 +74,7 @@ function Bench({ workbench }: { workbench: Workbench }): ReactElement {
 
   return (
     <GestureHandlerRootView style={surfaces.fill}>
-      <Window title={workbench.isEdit ? 'Edit' : 'Create'} onBack={navigation.goBack} action={<SoundSwitch />}>
+      <Window title={isEdit ? 'Edit' : 'Create'} onBack={navigation.goBack} action={<SoundSwitch />}>
         <Scroller tabIndex={-1} bounces={false} contentContainerStyle={styles.page}>
           <Box style={[styles.work, isWide && styles.beside]}>
             <TreeCanvas
@@ -111,7 +105,7 @@ function Bench({ workbench }: { workbench: Workbench }): ReactElement {
             {!isWide && speech}
             {!isWide && tools}
           </Box>
-          <WordDrawer level={level} drag={drag} actions={actions} />
+          <WordDrawer level={level} drag={drag} />
         </Scroller>
       </Window>
       {carried && <CarriedWord word={carried} finger={finger} />}

@@ -13,7 +13,7 @@ import { useAppDispatch } from '@/hooks/use-store';
 import { useViewport } from '@/hooks/use-viewport';
 import { nounTools } from '@/learning/create-tools';
 import { redone, undone, type Editor } from '@/learning/editor';
-import { changeEditor, edit, startOver } from '@/store/create-actions';
+import { changeEditor, removeSelected, startOver, swapPronoun, switchNumber } from '@/store/editor-actions';
 
 type Props = { editor: Editor; level: Level; wraps: boolean };
 
@@ -43,14 +43,14 @@ export function EditTools({ editor, level, wraps }: Props): ReactElement {
         sign={numberSign}
         style={wraps ? styles.wrapped : styles.tool}
         disabled={!number}
-        onPress={() => number && dispatch(edit(number.edit))}
+        onPress={() => dispatch(switchNumber())}
       />
       <IconTool
         label={swap?.type === 'swapBack' ? 'Swap back to the noun' : 'Swap for a pronoun'}
         caption="Swap"
         icon="swap-horizontal"
         disabled={!swap}
-        onPress={() => swap && dispatch(edit(swap))}
+        onPress={() => dispatch(swapPronoun())}
       />
       <IconTool
         label={`Tense: ${tenseName(sentence)}`}
@@ -58,7 +58,7 @@ export function EditTools({ editor, level, wraps }: Props): ReactElement {
         icon="time"
         onPress={() => setIsChoosingTense(true)}
       />
-      <IconTool label="Remove" icon="trash" onPress={() => dispatch(edit({ type: 'remove', nodeId: focus.nodeId }))} />
+      <IconTool label="Remove" icon="trash" onPress={() => dispatch(removeSelected())} />
       <IconTool
         label="Undo"
         icon="arrow-undo"

@@ -13,7 +13,7 @@ import { verbOf } from '@/grammar/phrases';
 import type { TreeSentence } from '@/grammar/tree';
 import { capitalized, wordSentence } from '@/grammar/wording';
 import { useAppDispatch } from '@/hooks/use-store';
-import { edit } from '@/store/create-actions';
+import { edit } from '@/store/editor-actions';
 
 type Form = Pick<TreeSentence, 'tense' | 'progressive'>;
 type Props = { sentence: TreeSentence; level: Level; onClose: () => void };

@@ -1,18 +1,17 @@
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { HintArrow } from '@/components/create/hint-arrow';
 import { LongPressArea } from '@/components/create/long-press-area';
 import type { Point } from '@/components/create/use-word-drag';
 import { TreeDrawing } from '@/components/tree/tree-drawing';
 import { layOutTree, nodeAt, targetOf } from '@/components/tree/tree-layout';
 import { useTreeZoom } from '@/components/tree/use-tree-zoom';
 import { TEXT_SCALE } from '@/components/ui/app-text';
-import { Appear } from '@/components/ui/appear';
 import { Box } from '@/components/ui/base/box';
 import { Scroller } from '@/components/ui/base/scroller';
-import { Icon } from '@/components/ui/icon';
 import { surfaces } from '@/components/ui/surfaces';
-import { colors, radius, space } from '@/constants/theme';
+import { colors, space } from '@/constants/theme';
 import { isEmpty, isSlot, type TreeNode, type TreeSentence } from '@/grammar/tree';
 import type { ScrollHandle } from '@/hooks/use-scroll-reset';
 import { useSize } from '@/hooks/use-size';
@@ -30,7 +29,6 @@ type Props = {
   ref: Ref<CanvasHandle>;
 };
 
-const ARROW_SIZE = 34;
 const USUAL_SHARE = 0.33;
 
 /** The editable tree. It scrolls both ways and keeps the selected node in view. */
@@ -97,22 +95,7 @@ export function TreeCanvas({
               clashingIds={clashingIds}
               onPressNode={onSelect}
             >
-              {isEmpty(sentence.tree) && (
-                <Appear
-                  motion="bounce"
-                  accessible
-                  role="img"
-                  aria-label="Start here"
-                  style={[
-                    surfaces.outlined,
-                    surfaces.centered,
-                    styles.arrow,
-                    { left: firstSlot.left * zoom - 2, top: firstSlot.top * zoom - ARROW_SIZE + 4 },
-                  ]}
-                >
-                  <Icon name="arrow-down" />
-                </Appear>
-              )}
+              {isEmpty(sentence.tree) && <HintArrow left={firstSlot.left * zoom} top={firstSlot.top * zoom} />}
             </TreeDrawing>
           </LongPressArea>
         </Scroller>
@@ -126,12 +109,4 @@ const styles = StyleSheet.create({
   frame: { backgroundColor: colors.paper, flex: 1, minHeight: 140 * TEXT_SCALE },
   grow: { flexGrow: 1 },
   corner: { left: space.xs, position: 'absolute', top: space.xs },
-  arrow: {
-    backgroundColor: colors.mint,
-    borderRadius: radius.round,
-    height: ARROW_SIZE,
-    pointerEvents: 'none',
-    position: 'absolute',
-    width: ARROW_SIZE,
-  },
 });

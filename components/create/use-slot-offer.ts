@@ -1,24 +1,25 @@
 import { useDeferredValue } from 'react';
 
-import type { Category } from '@/grammar/entries';
+import type { Category, Level } from '@/grammar/entries';
 import { categoriesAt, optionalPartsAt, phraseAt, type OptionalPart } from '@/grammar/offers';
 import { useAppSelector } from '@/hooks/use-store';
-import { selectStudent, type AppState } from '@/store/store';
+import { selectEditor } from '@/store/editor-actions';
+import type { AppState } from '@/store/store';
 
 export type SlotOffer = { category: Category; categories: Category[]; parts: OptionalPart[] };
 
-function selectOffer(state: AppState): SlotOffer {
-  const { sentence, focus } = state.student.workbench!.editor;
+function selectOffer(state: AppState, level: Level): SlotOffer {
+  const { sentence, focus } = selectEditor(state);
   return {
     category: focus.category,
     categories: categoriesAt(sentence.tree, focus.nodeId),
-    parts: optionalPartsAt(phraseAt(sentence.tree, focus.nodeId)!, selectStudent(state)!.level),
+    parts: optionalPartsAt(phraseAt(sentence.tree, focus.nodeId)!, level),
   };
 }
 
 const isSameOffer = (a: SlotOffer, b: SlotOffer): boolean => JSON.stringify(a) === JSON.stringify(b);
 
 /** What the selected slot takes. It is deferred, so a placed word is painted on the tree before the drawer turns. */
-export function useSlotOffer(): SlotOffer {
-  return useDeferredValue(useAppSelector(selectOffer, isSameOffer));
+export function useSlotOffer(level: Level): SlotOffer {
+  return useDeferredValue(useAppSelector((state) => selectOffer(state, level), isSameOffer));
 }

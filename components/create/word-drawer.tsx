@@ -5,7 +5,6 @@ import { shallowEqual } from 'react-redux';
 import { SearchDialog } from '@/components/create/search-dialog';
 import { SlotMenu } from '@/components/create/slot-menu';
 import { RECENT, ThemeKeys } from '@/components/create/theme-keys';
-import type { DrawerActions } from '@/components/create/use-drawer-actions';
 import { useSlotOffer } from '@/components/create/use-slot-offer';
 import type { WordDrag } from '@/components/create/use-word-drag';
 import { WordShelf } from '@/components/create/word-shelf';
@@ -17,11 +16,12 @@ import { colors, outline, space } from '@/constants/theme';
 import type { Category, Entry, Level } from '@/grammar/entries';
 import { findWordIn } from '@/grammar/lexicon';
 import { themesAt } from '@/grammar/word-finding';
-import { useAppSelector } from '@/hooks/use-store';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useViewport } from '@/hooks/use-viewport';
+import { addPart, placeWord, showCategory } from '@/store/editor-actions';
 import type { AppState } from '@/store/store';
 
-type Props = { level: Level; drag: WordDrag; actions: DrawerActions };
+type Props = { level: Level; drag: WordDrag };
 
 function recentWords({ student }: AppState, category: Category, level: Level): Entry[] {
   return student.recentWords
@@ -29,10 +29,11 @@ function recentWords({ student }: AppState, category: Category, level: Level): E
     .filter(({ minLevel }) => minLevel <= level);
 }
 
-export function WordDrawer({ level, drag, actions }: Props): ReactElement {
+export function WordDrawer({ level, drag }: Props): ReactElement {
+  const dispatch = useAppDispatch();
   const { isShort, isWide } = useViewport();
   const isOneRow = isShort || isWide;
-  const { category, categories, parts } = useSlotOffer();
+  const { category, categories, parts } = useSlotOffer(level);
   const [pages, setPages] = useState<Partial<Record<Category, string>>>({});
   const [isSearching, setIsSearching] = useState(false);
 
@@ -63,8 +64,8 @@ export function WordDrawer({ level, drag, actions }: Props): ReactElement {
           categories={categories}
           category={category}
           parts={parts}
-          onCategory={actions.showCategory}
-          onAdd={actions.add}
+          onCategory={(chosen) => dispatch(showCategory(chosen))}
+          onAdd={(part) => dispatch(addPart(part))}
         />
         {(isOneRow || !hasThemes) && search}
         {isOneRow && themeKeys}
@@ -75,14 +76,19 @@ export function WordDrawer({ level, drag, actions }: Props): ReactElement {
           {themeKeys}
         </Strip>
       )}
-      <WordShelf words={words} isTall={!isOneRow && !hasThemes} drag={drag} onPick={actions.place} />
+      <WordShelf
+        words={words}
+        isTall={!isOneRow && !hasThemes}
+        drag={drag}
+        onPick={(word) => dispatch(placeWord(word))}
+      />
       {isSearching && (
         <SearchDialog
           categories={[category, ...categories.filter((other) => other !== category)]}
           level={level}
           onPick={(word) => {
             setIsSearching(false);
-            actions.place(word);
+            void dispatch(placeWord(word));
           }}
           onClose={() => setIsSearching(false)}
         />

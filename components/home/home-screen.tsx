@@ -6,6 +6,7 @@ import { HubButton } from '@/components/home/hub-button';
 import { LessonOffer } from '@/components/home/lesson-offer';
 import { LevelTree } from '@/components/home/level-tree';
 import { StudentCard } from '@/components/home/student-card';
+import { useCreatePreload } from '@/components/home/use-create-preload';
 import { Box } from '@/components/ui/base/box';
 import { Scroller } from '@/components/ui/base/scroller';
 import { Mascot } from '@/components/ui/mascot';
@@ -35,6 +36,7 @@ export function HomeScreen(): ReactElement {
   const [buttons, measureButtons] = useSize();
   const switchStudent = (): void => dispatch(enter('picker'));
   useHardwareBack(switchStudent);
+  useCreatePreload();
 
   const treeSize = Math.floor(Math.min(scene.width * 0.6, scene.height - buttons.height - space.sm, 440));
 

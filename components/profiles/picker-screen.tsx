@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText, TEXT_SCALE } from '@/components/ui/app-text';
@@ -17,7 +17,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useFirstScreenful } from '@/hooks/use-first-screenful';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useViewport } from '@/hooks/use-viewport';
-import { openStudent } from '@/store/turns';
+import { openStudent, readAhead, type ReadAhead } from '@/store/turns';
 
 /** Up to this many students get large tiles; a class gets small ones, so that more fit without scrolling. */
 const FEW = 6;
@@ -27,6 +27,7 @@ export function PickerScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const profiles = useAppSelector(({ device }) => device.profiles);
+  const ahead = useRef<ReadAhead>(undefined);
   const { width, height, zoom } = useViewport();
   const isFew = profiles.length <= FEW;
   const growth = isFew ? zoom : 1;
@@ -65,7 +66,8 @@ export function PickerScreen(): ReactElement {
             key={id}
             label={`${displayName}, Level ${level}`}
             style={[{ width: tileWidth }, styles.tile]}
-            onPress={() => dispatch(openStudent(id))}
+            onTouch={() => (ahead.current = dispatch(readAhead(id)))}
+            onPress={() => dispatch(openStudent(id, ahead.current))}
           >
             <AvatarBadge avatar={avatar} size={isFew ? 76 * growth : 52} />
             <AppText variant={isFew ? 'heading' : 'strong'} zoom={growth} isCentered style={styles.name}>

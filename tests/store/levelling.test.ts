@@ -1,7 +1,8 @@
 import { readStatistics } from '@/services/database/statistics';
 import { chooseLevel, choosePace } from '@/store/adult-actions';
 import { check, nextSentence, tagWord } from '@/store/challenge-actions';
-import { edit, openWorkbench, save } from '@/store/create-actions';
+import { openWorkbench, save } from '@/store/create-actions';
+import { edit } from '@/store/editor-actions';
 import { notePractice } from '@/store/practice-actions';
 import { acknowledgeLevelUp } from '@/store/turns';
 import { asAdult, build, classroom, place, play, restartAs, tagAll, turnOf } from '@/tests/support/classroom';
