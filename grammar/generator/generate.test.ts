@@ -67,7 +67,7 @@ describe.each(LEVELS)('at Level %i', (level) => {
   });
 
   it('often tells of animals and storybook folk', () => {
-    const subjects = sentences.map(({ tree }) => nounOf(tree.children[0]));
+    const subjects = sample(level, 2000).map(({ tree }) => nounOf(tree.children[0]));
     expect(shareOf(subjects, (noun) => isA(noun, 'ANIMAL') || isA(noun, 'STORYFOLK'))).toBeGreaterThan(0.16);
   });
 
