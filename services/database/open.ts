@@ -2,9 +2,10 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { Database } from '@/services/database/connection';
 import { prepareDatabase } from '@/services/database/prepare';
+import { keepingStatements } from '@/services/database/statements';
 
 const FILE_NAME = 'grammar-learning-kids.db';
 
 export async function openDatabase(): Promise<Database> {
-  return prepareDatabase(await openDatabaseAsync(FILE_NAME));
+  return prepareDatabase(keepingStatements(await openDatabaseAsync(FILE_NAME)));
 }

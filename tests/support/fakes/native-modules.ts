@@ -3,7 +3,20 @@ import { phone } from '@/tests/support/fakes/phone';
 
 export const PNG = Buffer.from('89504e470d0a1a0a', 'hex');
 
-export const sqlite = { openDatabaseAsync: async () => phone.connection.sql };
+export const sqlite = {
+  async openDatabaseAsync() {
+    const { sql } = phone.connection;
+    const prepareAsync = async (source: string) => ({
+      async executeAsync(params) {
+        if (!/^\s*(SELECT|PRAGMA)/.test(source)) return sql.runAsync(source, params);
+        const rows = await sql.getAllAsync(source, params);
+        return { getAllAsync: async () => rows };
+      },
+      finalizeAsync: async () => {},
+    });
+    return { execAsync: sql.execAsync, prepareAsync };
+  },
+};
 
 export const secureStore = {
   WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'this device only',
