@@ -1,6 +1,8 @@
 import type { Category, Entry, EntryOf, Level } from '@/grammar/entries';
 import { LEXICON_FILES } from '@/grammar/lexicon-files';
 
+export type Theme = { category: Category; title: string; picture: string; words: Entry[] };
+
 export const CATEGORIES = Object.keys(LEXICON_FILES) as Category[];
 
 export function wordId(category: Category, lemma: string): string {
@@ -8,11 +10,16 @@ export function wordId(category: Category, lemma: string): string {
 }
 
 /** The files are bundled and `lexicon.test.ts` checks every entry, so they are not parsed again here. */
-export const ALL_WORDS: Entry[] = CATEGORIES.flatMap((category) =>
-  LEXICON_FILES[category].flatMap(({ theme, words }) =>
-    words.map((word) => Object.assign(word, { id: wordId(category, word.lemma), category, theme }) as Entry),
-  ),
+export const THEMES: Theme[] = CATEGORIES.flatMap((category) =>
+  LEXICON_FILES[category].map(({ theme, picture, words }) => ({
+    category,
+    title: theme,
+    picture,
+    words: words.map((word) => Object.assign(word, { id: wordId(category, word.lemma), category, theme }) as Entry),
+  })),
 );
+
+export const ALL_WORDS: Entry[] = THEMES.flatMap(({ words }) => words);
 
 const wordsById = new Map<string | null | undefined, Entry>(ALL_WORDS.map((word) => [word.id, word]));
 const wordsByCategoryAndLevel = new Map<string, Entry[]>();

@@ -1,24 +1,12 @@
 /** How the drawer finds a word: by its theme or by its first letters. */
 import type { Category, Entry, Level } from '@/grammar/entries';
-import { spellingsOf, wordsAt } from '@/grammar/lexicon';
-import { LEXICON_FILES } from '@/grammar/lexicon-files';
+import { spellingsOf, THEMES, wordsAt, type Theme } from '@/grammar/lexicon';
 import { searchable } from '@/grammar/searchable';
 
-export type Theme = { title: string; picture: string; words: Entry[] };
-
-const themesByCategoryAndLevel = new Map<string, Theme[]>();
-
 export function themesAt(category: Category, level: Level): Theme[] {
-  const key = `${category} ${level}`;
-  let themes = themesByCategoryAndLevel.get(key);
-  if (!themes) {
-    const offered = wordsAt(category, level);
-    themes = LEXICON_FILES[category]
-      .map(({ theme, picture }) => ({ title: theme, picture, words: offered.filter((word) => word.theme === theme) }))
-      .filter(({ words }) => words.length > 0);
-    themesByCategoryAndLevel.set(key, themes);
-  }
-  return themes;
+  return THEMES.filter((theme) => theme.category === category)
+    .map((theme) => ({ ...theme, words: theme.words.filter(({ minLevel }) => minLevel <= level) }))
+    .filter(({ words }) => words.length > 0);
 }
 
 /** Any form finds its word ("mice", "ran", "an"). Exact matches come first, then the easier words. */

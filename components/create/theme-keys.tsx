@@ -4,9 +4,13 @@ import { Tool } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Picture } from '@/components/ui/picture';
 import { colors } from '@/constants/theme';
-import type { Theme } from '@/grammar/word-finding';
+import type { Theme } from '@/grammar/lexicon';
+import { useFirstScreenful } from '@/hooks/use-first-screenful';
+import { useViewport } from '@/hooks/use-viewport';
 
 export const RECENT = 'Recent';
+
+const USUAL_KEY_WIDTH = 80;
 
 type Props = {
   themes: Theme[];
@@ -17,6 +21,7 @@ type Props = {
 
 /** Recent is always there, so that the themes never move from where a child has learned them. */
 export function ThemeKeys({ themes, page, hasRecent, onPage }: Props): ReactElement {
+  const shown = useFirstScreenful(themes, Math.floor(useViewport().width / USUAL_KEY_WIDTH));
   return (
     <>
       <Tool
@@ -27,7 +32,7 @@ export function ThemeKeys({ themes, page, hasRecent, onPage }: Props): ReactElem
         selectedFill={colors.paleSky}
         onPress={() => onPage(RECENT)}
       />
-      {themes.map(({ title, picture }) => (
+      {shown.map(({ title, picture }) => (
         <Tool
           key={title}
           label={title}

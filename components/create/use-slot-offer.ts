@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { Category, Level } from '@/grammar/entries';
 import { categoriesAt, optionalPartsAt, phraseAt, type OptionalPart } from '@/grammar/offers';
@@ -19,7 +19,16 @@ function selectOffer(state: AppState, level: Level): SlotOffer {
 
 const isSameOffer = (a: SlotOffer, b: SlotOffer): boolean => JSON.stringify(a) === JSON.stringify(b);
 
-/** What the selected slot takes. It is deferred, so a placed word is painted on the tree before the drawer turns. */
+/**
+ * What the selected slot takes, one frame late, so a placed word is painted on the tree before the drawer turns.
+ * A deferred value would be drawn in slices, and leave the old words in reach several times as long.
+ */
 export function useSlotOffer(level: Level): SlotOffer {
-  return useDeferredValue(useAppSelector((state) => selectOffer(state, level), isSameOffer));
+  const offer = useAppSelector((state) => selectOffer(state, level), isSameOffer);
+  const [shown, setShown] = useState(offer);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setShown(offer));
+    return () => cancelAnimationFrame(frame);
+  }, [offer]);
+  return shown;
 }

@@ -50,6 +50,7 @@ export function WordDrawer({ level, drag }: Props): ReactElement {
   const search = <Tool label="Search" sign={<Icon name="search" />} onPress={() => setIsSearching(true)} />;
   const themeKeys = hasThemes && (
     <ThemeKeys
+      key={category}
       themes={themes}
       page={page}
       hasRecent={hasRecent}
