@@ -106,7 +106,6 @@ export function WordShelf({ words, isTall, drag, onPick }: Props): ReactElement 
               contentContainerStyle={styles.content}
               data={columns}
               horizontal
-
               renderItem={renderColumn}
               screenful={Math.ceil(width / (LEAST_TILE_WIDTH + space.xs))}
             />

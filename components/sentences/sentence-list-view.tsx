@@ -23,7 +23,6 @@ export function SentenceListView({ list, empty, renderRow }: Props): ReactElemen
       keyExtractor={({ id }) => id}
       onEndReached={list.loadMore}
       screenful={ROWS_IN_VIEW}
-
       renderItem={({ item }) => <Box style={[surfaces.column, styles.row]}>{renderRow(item)}</Box>}
     />
   );
