@@ -13,7 +13,7 @@ export const PRACTICES = [
   'Sentence or not',
 ];
 
-export const choices = (page: Page): Locator => group(page, 'Choices').getByRole('button');
+const choices = (page: Page): Locator => group(page, 'Choices').getByRole('button');
 
 /** From a lesson's first step to its last page. */
 export async function playLesson(page: Page, skill: Skill): Promise<void> {
